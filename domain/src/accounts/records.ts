@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { idSchema, timeSchema } from '../fields';
+import { roleSchema } from '../permissions';
+
+export const organizationSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  regulatorLicense: z.string(),
+  autoApproveUnits: z.number(),
+  createdAt: timeSchema,
+});
+export type Organization = z.infer<typeof organizationSchema>;
+
+export const userSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  displayName: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  canApproveDiscrepancies: z.boolean(),
+  /** An admin has every location of the organization. */
+  locationIds: z.array(idSchema),
+  pushToken: z.string().nullable(),
+  active: z.boolean(),
+});
+export type User = z.infer<typeof userSchema>;

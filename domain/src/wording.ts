@@ -1,0 +1,3 @@
+/** "1 package", "1,200 packages". */
+export const countOf = (count: number, one: string, many = `${one}s`) =>
+  `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
