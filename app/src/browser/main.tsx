@@ -1,0 +1,7 @@
+import './page.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { App } from '@/App';
+
+createRoot(document.getElementById('root')!).render(<App />);

@@ -1,0 +1,9 @@
+import type { Screens } from '@/navigation';
+
+declare module '@/navigation/types' {
+  interface RouteParams {
+    Settings: undefined;
+  }
+}
+
+export const screens: Screens = {};

@@ -1,0 +1,8 @@
+export { goBack, navigate, replace } from './actions';
+export type {
+  Destination,
+  RouteName,
+  RouteParams,
+  Screens,
+  SessionStage,
+} from './types';
