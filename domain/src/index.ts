@@ -15,6 +15,7 @@ export * from './permissions';
 export * from './quantity';
 export * from './regulator';
 export * from './reports';
+export * from './scanning';
 export * from './sync';
 export * from './transfers';
 export * from './wording';

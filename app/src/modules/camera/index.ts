@@ -1,0 +1,2 @@
+export { BarcodeCamera, cameraPermissionHelp } from './BarcodeCamera';
+export type { CameraState, CameraStatus } from './types';

@@ -1,0 +1,2 @@
+export { playHaptic } from './playHaptic';
+export type { Haptic } from './types';

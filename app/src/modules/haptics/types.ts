@@ -1,0 +1,1 @@
+export type Haptic = 'match' | 'repeat' | 'unknown' | 'press';

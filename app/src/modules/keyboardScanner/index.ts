@@ -1,0 +1,3 @@
+export { KeyboardScanner } from './KeyboardScanner';
+export type { ScanListener, ScanSafeField } from './types';
+export { useScanSafeInput } from './useScanSafeInput';

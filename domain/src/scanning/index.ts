@@ -1,0 +1,2 @@
+export * from './cameraGate';
+export * from './keystrokes';
