@@ -1,2 +1,3 @@
 export * from './cameraGate';
 export * from './keystrokes';
+export * from './search';
