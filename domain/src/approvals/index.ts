@@ -7,6 +7,7 @@ export * from './lateMovements';
 export * from './notices';
 export * from './preview';
 export * from './records';
+export * from './sentences';
 export * from './settings';
 export * from './submittedCount';
 export * from './wording';

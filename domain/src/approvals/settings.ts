@@ -70,12 +70,18 @@ export const editRules = (
   settings: { ...rules.settings, ...edit.settings },
 });
 
-/** The rules in force at one location. */
+export type LocationRules = RuleSettings &
+  Pick<ApprovalRules, 'autoApproveUnits' | 'pushRequired'>;
+
+/** The rules in force at one location; with none, the organization's own. */
 export const rulesAt = (
   { settings, overrides, ...organization }: ApprovalRules,
-  locationId: string,
-) => ({ ...organization, ...settings, ...overrides[locationId] });
-export type LocationRules = ReturnType<typeof rulesAt>;
+  locationId: string | null,
+): LocationRules => ({
+  ...organization,
+  ...settings,
+  ...(locationId === null ? {} : overrides[locationId]),
+});
 
 export const ruleChangeSchema = z.object({
   id: z.number(),
