@@ -1,0 +1,73 @@
+import {
+  addQuantity,
+  formatDelta,
+  formatQuantity,
+  type UnitOfMeasure,
+} from '../quantity';
+import type { PushAttempt, PushResolution } from './records';
+
+/** P5: the stand-in is named as one wherever its results appear. */
+export const regulatorName = (standIn: boolean) =>
+  standIn ? 'Metrc stand-in' : 'Metrc';
+
+export const latestAttempt = <A extends Pick<PushAttempt, 'sequence'>>(
+  attempts: readonly A[],
+) => [...attempts].sort((a, b) => b.sequence - a.sequence)[0];
+
+/** What an approver may choose after an attempt, besides retrying it (P3, P4). */
+export function resolutionsFor(attempt: PushAttempt): PushResolution[] {
+  const { state, regulatorBefore, change, difference } = attempt;
+  if (state === 'undetermined') return ['markSent', 'sendAgain'];
+  if (state === 'failed') return ['close'];
+  if (state !== 'stopped') return [];
+
+  const offer = (resolution: PushResolution, amount: number | null) =>
+    amount && (amount > 0 || addQuantity(regulatorBefore ?? 0, amount) >= 0)
+      ? [resolution]
+      : [];
+  return [
+    'close',
+    ...offer('sendDifference', difference),
+    ...offer('sendAnyway', change),
+  ];
+}
+
+function attemptTitle(attempt: PushAttempt, unit: UnitOfMeasure) {
+  const name = regulatorName(attempt.standIn);
+  const change = formatDelta(attempt.change ?? 0, unit);
+  switch (attempt.state) {
+    case 'queued':
+      return `Queued for ${name}`;
+    case 'sent':
+      return `Sent ${change} to ${name}, not yet confirmed`;
+    case 'pushed':
+      return attempt.request === 'markSent'
+        ? `Marked ${change} as received by ${name}`
+        : `Pushed ${change} to ${name}`;
+    case 'failed':
+      return `Push to ${name} failed`;
+    case 'stopped':
+      return `Push to ${name} stopped`;
+    case 'undetermined':
+      return `Push to ${name} undetermined`;
+    case 'closed':
+      return 'Closed without sending';
+    case 'cancelled':
+      return 'Push cancelled';
+  }
+}
+
+/** One attempt as a line of a discrepancy's history. */
+export function describeAttempt(attempt: PushAttempt, unit: UnitOfMeasure) {
+  const { state, regulatorBefore, regulatorAfter, message } = attempt;
+  const readBack =
+    state === 'pushed' && regulatorBefore !== null && regulatorAfter !== null
+      ? `${formatQuantity(regulatorBefore, unit)} → ${formatQuantity(regulatorAfter, unit)}`
+      : null;
+  return {
+    title: attemptTitle(attempt, unit),
+    detail: [readBack, message].filter(Boolean).join(' · '),
+    by: attempt.requestedByName,
+    at: attempt.finishedAt ?? attempt.sentAt ?? attempt.requestedAt,
+  };
+}
