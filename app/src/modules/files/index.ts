@@ -1,0 +1,2 @@
+export { pickFile, saveFile } from './files';
+export type { FileToSave, PickedFile } from './types';
