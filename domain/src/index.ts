@@ -3,6 +3,7 @@ export * from './api';
 export * from './approvals';
 export * from './audits';
 export * from './catalog';
+export * from './codes';
 export * from './collections';
 export * from './endpoint';
 export * from './feeds';

@@ -1,0 +1,183 @@
+import type { Package } from '../catalog/records';
+import type { StockIndex } from '../codes/stockIndex';
+import { groupBy } from '../collections';
+import { type Counter, countersOf, linesEditedAfterFinish } from './counters';
+import { isCount, standingEntries } from './entries';
+import {
+  isCounted,
+  isOutstanding,
+  packageLine,
+  productLine,
+  unmatchedLine,
+  verifiedBySku,
+} from './lines';
+import type { Audit, AuditLine, CountEntry, StockChange } from './records';
+import { scopeFilter } from './scope';
+
+export interface TallyInputs {
+  audit: Audit;
+  stock: StockIndex;
+  /** This audit's entries, in any order. */
+  entries: readonly CountEntry[];
+  /** What happened to the stock during the audit, oldest first. */
+  changes: readonly StockChange[];
+}
+
+interface Derivation {
+  pkg: Package | undefined;
+  entries: readonly CountEntry[];
+  changes: readonly StockChange[];
+  line: AuditLine;
+}
+
+const NONE: readonly never[] = [];
+
+const sameItems = <T>(a: readonly T[], b: readonly T[]) =>
+  a === b ||
+  (a.length === b.length && a.every((item, index) => item === b[index]));
+
+/** C1: an audit's lines at one moment, derived from its entries. */
+export class Tally {
+  readonly audit: Audit;
+  readonly stock: StockIndex;
+  readonly entries: readonly CountEntry[];
+  readonly counters: Counter[];
+  /** One for each package in scope, counted or not, and for everything else scanned. */
+  readonly lines: AuditLine[];
+  /** Packages with a usable count, out of those that the audit accounts for. */
+  readonly progress = { counted: 0, total: 0 };
+  /** Whether a package is where this audit looks. */
+  readonly covers: (pkg: Package) => boolean;
+
+  private readonly standing: ReturnType<typeof standingEntries>;
+  private readonly changesByPackage: Map<string, StockChange[]>;
+  private readonly edited: Set<string>;
+  private readonly derivations = new Map<string, Derivation>();
+  /** Product lines, the lines that they verify, and unmatched lines. */
+  private readonly otherLines = new Map<string, AuditLine>();
+
+  /** Given the previous tally, a package's line is derived again only if its inputs changed. */
+  constructor(
+    { audit, stock, entries, changes }: TallyInputs,
+    previous?: Tally,
+  ) {
+    this.audit = audit;
+    this.stock = stock;
+    this.entries = entries;
+    this.covers = scopeFilter(audit);
+    this.counters = countersOf(entries);
+    this.standing = standingEntries(entries);
+    this.changesByPackage = groupBy(changes, change => change.packageId);
+    this.edited = linesEditedAfterFinish(
+      audit.blind ? entries : NONE,
+      this.counters,
+    );
+
+    const reusable = previous?.audit.id === audit.id ? previous : undefined;
+    for (const pkg of stock.packages) {
+      if (pkg.status === 'active' && this.covers(pkg))
+        this.derivePackage(pkg.id, pkg, reusable);
+    }
+    const productIds: string[] = [];
+    for (const [id, own] of this.standing.byLine) {
+      if (this.derivations.has(id)) continue;
+      if (own.some(entry => entry.packageId))
+        this.derivePackage(id, stock.get(id), reusable);
+      else if (!own[0]?.productId)
+        this.otherLines.set(id, unmatchedLine(audit.id, id, own));
+      else if (own.some(isCount)) productIds.push(id);
+    }
+    for (const id of productIds) this.deriveProduct(id, reusable);
+
+    this.lines = [];
+    for (const [id, derived] of this.derivations) {
+      const line = this.otherLines.get(id) ?? derived.line;
+      this.lines.push(line);
+      if (line.state !== 'away') this.progress.total += 1;
+      if (isCounted(line)) this.progress.counted += 1;
+    }
+    for (const line of this.otherLines.values())
+      if (!line.packageId) this.lines.push(line);
+  }
+
+  line(id: string) {
+    return this.otherLines.get(id) ?? this.derivations.get(id)?.line;
+  }
+
+  /** The line's package; for a product line, one that can lend its name and unit. */
+  packageOf({ packageId, productId }: AuditLine) {
+    if (packageId) return this.stock.get(packageId);
+    return productId ? this.stock.ofProduct(productId)[0] : undefined;
+  }
+
+  /** The entries that stand on a line, oldest first. */
+  entriesOf(lineId: string): readonly CountEntry[] {
+    return this.standing.byLine.get(lineId) ?? NONE;
+  }
+
+  changesOf(packageId: string): readonly StockChange[] {
+    return this.changesByPackage.get(packageId) ?? NONE;
+  }
+
+  /** C5: the line that has already counted this unit. */
+  lineIdOfUnit(unitId: string) {
+    return this.standing.lineIdByUnit.get(unitId);
+  }
+
+  /** C4: the packages behind a product line, with any that sold out during the audit. */
+  packagesOfProduct(productId: string) {
+    return this.stock
+      .ofProduct(productId)
+      .filter(
+        pkg =>
+          this.covers(pkg) &&
+          (pkg.status === 'active' ||
+            (pkg.status === 'depleted' && this.changesOf(pkg.id).length > 0)),
+      );
+  }
+
+  private derivePackage(
+    id: string,
+    pkg: Package | undefined,
+    previous?: Tally,
+  ) {
+    const entries = this.entriesOf(id);
+    const changes = this.changesOf(id);
+    const isEdited = this.edited.has(id);
+    let derived = previous?.derivations.get(id);
+    if (
+      !derived ||
+      derived.pkg !== pkg ||
+      derived.line.editedAfterFinish !== isEdited ||
+      !sameItems(derived.entries, entries) ||
+      !sameItems(derived.changes, changes)
+    ) {
+      const line = packageLine(this.audit.id, id, pkg, entries, changes);
+      line.editedAfterFinish = isEdited;
+      derived = { pkg, entries, changes, line };
+    }
+    this.derivations.set(id, derived);
+    return derived.line;
+  }
+
+  private deriveProduct(id: string, previous?: Tally) {
+    const packages = this.packagesOfProduct(id);
+    const tagLines = packages.map(pkg =>
+      this.derivePackage(pkg.id, pkg, previous),
+    );
+    const changes = packages.flatMap(pkg => this.changesOf(pkg.id));
+    const line = productLine(
+      this.audit.id,
+      id,
+      tagLines,
+      this.entriesOf(id),
+      changes,
+    );
+    line.editedAfterFinish = this.edited.has(id);
+    this.otherLines.set(id, line);
+    if (line.state !== 'matches') return;
+    for (const tagLine of tagLines.filter(isOutstanding)) {
+      this.otherLines.set(tagLine.id, verifiedBySku(tagLine, line));
+    }
+  }
+}
