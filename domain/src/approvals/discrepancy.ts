@@ -132,3 +132,11 @@ export const withLeadingCount = (
     { ...findingOf(discrepancy), setAside: false },
   ].filter(count => count.countId !== leading.countId),
 });
+
+/** P1: approved, and the regulator does not have it yet. */
+export const isPushOwed = ({
+  status,
+  pushDelta,
+  pushStatus,
+}: Pick<Discrepancy, 'status' | 'pushDelta' | 'pushStatus'>) =>
+  status === 'approved' && pushDelta !== 0 && pushStatus !== 'pushed';
