@@ -1,0 +1,111 @@
+import { api, type Changes } from '@dispensary/domain';
+
+import type { Logger } from '@/logger';
+
+import type { Call } from '../server/http';
+import { Signal } from '../Signal';
+import { coalesced, messageOf } from '../tasks';
+import type { CopyFile, Segment } from './CopyFile';
+import {
+  applyChanges,
+  clearTables,
+  commitTables,
+  confirmedRows,
+  createTables,
+} from './tables';
+
+/** One location's records as of one of its versions, in memory and on disk. */
+export class DeviceCopy {
+  readonly tables = createTables();
+  readonly advanced = new Signal();
+  /** Null until the first download. */
+  version: number | null = null;
+  private saved: Promise<void> = Promise.resolve();
+  private loaded?: Promise<void>;
+  private closed = false;
+
+  constructor(
+    readonly locationId: string,
+    private readonly file: CopyFile,
+    private readonly call: Call,
+    private readonly logger: Logger,
+  ) {}
+
+  load() {
+    return (this.loaded ??= this.read());
+  }
+
+  private async read() {
+    const segments = await this.file.read().catch(error => {
+      this.logger.error(
+        `The saved stock could not be read: ${messageOf(error)}`,
+      );
+      return [];
+    });
+    for (const { to, changes } of segments) {
+      applyChanges(this.tables, changes);
+      this.version = to;
+    }
+    commitTables(this.tables);
+  }
+
+  /** Fetches exactly what was missed, and resolves once that is saved. */
+  readonly catchUp = coalesced(async () => {
+    await this.load();
+    const from = this.version ?? 0;
+    const { version: to, ...changes } = await this.fetchSince(from);
+    if (to < from) await this.startOver();
+    else if (to > (this.version ?? -1)) this.apply({ from, to, changes });
+    await this.saved;
+  });
+
+  /** Applies one transaction's records, if it is the very next one. */
+  applyNext(version: number, changes: Partial<Changes>) {
+    if (this.version === version - 1) {
+      this.apply({ from: this.version, to: version, changes });
+    }
+  }
+
+  has(version: number) {
+    return this.version !== null && this.version >= version;
+  }
+
+  close() {
+    this.closed = true;
+    return this.saved;
+  }
+
+  private async fetchSince(since: number) {
+    const query = { locationId: this.locationId, since };
+    const answer = await this.call(api.getChanges, { query });
+    if (this.closed) throw new Error('The location was closed');
+    return answer;
+  }
+
+  private async startOver() {
+    this.logger.warning(
+      'The server was restored; downloading everything again',
+    );
+    const { version: to, ...changes } = await this.fetchSince(0);
+    await this.file.erase();
+    clearTables(this.tables);
+    this.apply({ from: 0, to, changes });
+  }
+
+  private apply(segment: Segment) {
+    if (this.closed) return;
+    applyChanges(this.tables, segment.changes);
+    this.version = segment.to;
+    this.saved = this.file
+      .write(
+        this.file.needsRewrite
+          ? { from: 0, to: segment.to, changes: confirmedRows(this.tables) }
+          : segment,
+      )
+      .catch(error =>
+        this.logger.error(`The stock could not be saved: ${messageOf(error)}`),
+      );
+    commitTables(this.tables);
+    this.advanced.emit();
+  }
+}

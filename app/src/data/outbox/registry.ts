@@ -1,0 +1,4 @@
+import type { Operation } from './operation';
+
+/** Every kind that a release has ever queued must stay in this list. */
+export const operations: Operation[] = [];

@@ -1,0 +1,2 @@
+export { notificationGateway } from './gateway';
+export type { NotificationGateway } from './NotificationGateway';
