@@ -1,0 +1,57 @@
+import { groupBy } from '../collections';
+import type { LedgerKind } from '../ledger/records';
+import {
+  addQuantity,
+  costOf,
+  formatQuantity,
+  sumQuantities,
+  type UnitOfMeasure,
+} from '../quantity';
+import type { AuditLine } from './records';
+import type { Tally } from './tally';
+
+/** Shortages and overages are totalled apart, and so are units and grams. */
+export function differenceTotals(lines: readonly AuditLine[], tally: Tally) {
+  const none = () => ({ lines: 0, each: 0, gram: 0, cost: 0 });
+  const totals = { short: none(), over: none(), withoutCost: 0 };
+  for (const line of lines) {
+    const pkg = tally.packageOf(line);
+    if (!pkg || !line.delta) continue;
+    const side = line.delta < 0 ? totals.short : totals.over;
+    const cost = costOf(line.delta, pkg.unitCost);
+    side.lines += 1;
+    side[pkg.unitOfMeasure] = addQuantity(side[pkg.unitOfMeasure], line.delta);
+    side.cost = addQuantity(side.cost, cost ?? 0);
+    if (cost === null) totals.withoutCost += 1;
+  }
+  return totals;
+}
+
+const MOVEMENT_WORDS: Partial<Record<LedgerKind, string>> = {
+  sale: 'sold',
+  return: 'returned',
+  delivery: 'delivered',
+  import: 'by import',
+  split: 'by a split',
+  transfer: 'by transfer',
+};
+
+/** C2's arithmetic: "Counted 8 − 2 sold = 6". */
+export function describeCarry(
+  {
+    rawQty,
+    carried,
+    countedQty,
+  }: Pick<AuditLine, 'rawQty' | 'carried' | 'countedQty'>,
+  unit: UnitOfMeasure,
+) {
+  if (rawQty === null || countedQty === null || carried.length === 0)
+    return undefined;
+  const terms = [...groupBy(carried, ({ kind }) => kind)].map(
+    ([kind, movements]) => {
+      const sum = sumQuantities(movements.map(({ change }) => change));
+      return `${sum < 0 ? '−' : '+'} ${formatQuantity(Math.abs(sum), unit)} ${MOVEMENT_WORDS[kind]}`;
+    },
+  );
+  return `Counted ${formatQuantity(rawQty, unit)} ${terms.join(' ')} = ${formatQuantity(countedQty, unit)}`;
+}
