@@ -16,6 +16,17 @@ const onlyDomain = {
   message: 'Of the other workspaces, only @dispensary/domain is used here.',
 };
 
+// Browsers and Node have these, so no test would notice their use.
+const notOnHermes = {
+  message: 'Hermes, which runs the phone app, may lack it.',
+};
+const missingFrom = (object, ...properties) =>
+  properties.map(property => ({
+    ...(object && { object }),
+    property,
+    ...notOnHermes,
+  }));
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -64,6 +75,48 @@ export default defineConfig(
     // Metro, Babel and Jest load their settings and mocks as CommonJS.
     files: ['app/**/*.js', 'app/**/*.test.*'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['{app,domain}/src/**'],
+    ignores: ['**/*.{test,web,stories}.*', 'app/src/browser/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...[
+          'Buffer',
+          'crypto',
+          'document',
+          'localStorage',
+          'structuredClone',
+          'TextDecoder',
+          'window',
+        ].map(name => ({ name, ...notOnHermes })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...missingFrom(
+          undefined,
+          'toSorted',
+          'isSubsetOf',
+          'isSupersetOf',
+          'symmetricDifference',
+        ),
+        ...missingFrom('Object', 'groupBy'),
+        ...missingFrom('Map', 'groupBy'),
+        ...missingFrom('Array', 'fromAsync'),
+        ...missingFrom('AbortSignal', 'timeout', 'any'),
+        ...missingFrom(
+          'Intl',
+          'DisplayNames',
+          'ListFormat',
+          'PluralRules',
+          'RelativeTimeFormat',
+          'Segmenter',
+          'supportedValuesOf',
+        ),
+        ...missingFrom('URL', 'canParse', 'parse'),
+      ],
+    },
   },
   forbidImports(['domain/src/**'], {
     regex: '^(?!\\.|zod$|dayjs|@metrc/retailid$)',
