@@ -43,6 +43,7 @@ export default defineConfig(
     plugins: { 'simple-import-sort': importSort },
     rules: {
       eqeqeq: ['error', 'smart'],
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },

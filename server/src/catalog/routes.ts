@@ -1,0 +1,38 @@
+import { api } from '@dispensary/domain';
+
+import { atLocation } from '../db/records';
+import { locations } from '../db/schema';
+import { route } from '../http/route';
+import { getPackage, listPackages } from '../ledger/readPackages';
+import { createLocation, getLocation, locationRecords } from './locations';
+import { createPackage } from './packages';
+import { createProduct, productRecords } from './products';
+import { createRoom, roomRecords } from './rooms';
+
+export const catalogRoutes = [
+  route(api.listLocations, (work, { query }) =>
+    locationRecords.page(
+      work,
+      query,
+      atLocation(work, locations.id, query.locationId),
+    ),
+  ),
+  route(api.getLocation, (work, { params }) => getLocation(work, params.id)),
+  route(api.createLocation, (work, { body }) => createLocation(work, body)),
+
+  route(api.listRooms, (work, { query }) => roomRecords.page(work, query)),
+  route(api.getRoom, (work, { params }) => roomRecords.get(work, params.id)),
+  route(api.createRoom, (work, { body }) => createRoom(work, body)),
+
+  route(api.listProducts, (work, { query }) =>
+    productRecords.page(work, query),
+  ),
+  route(api.getProduct, (work, { params }) =>
+    productRecords.get(work, params.id),
+  ),
+  route(api.createProduct, (work, { body }) => createProduct(work, body)),
+
+  route(api.listPackages, (work, { query }) => listPackages(work, query)),
+  route(api.getPackage, (work, { params }) => getPackage(work, params.id)),
+  route(api.createPackage, (work, { body }) => createPackage(work, body)),
+];

@@ -1,0 +1,31 @@
+import { randomBytes } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+
+export interface Config {
+  host: string;
+  port: number;
+  /** Without one, the embedded database lives in memory. */
+  dataDir?: string;
+  databaseUrl?: string;
+  webDir: string;
+  migrationsDir: string;
+  /** 32 bytes that encrypt regulator keys at rest. */
+  secretKey: Buffer;
+  demo: boolean;
+  logLevel: string;
+  sessionHours: number;
+}
+
+const fromRoot = (path: string) =>
+  fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+export const defaultConfig = (): Config => ({
+  host: '127.0.0.1',
+  port: 3000,
+  webDir: fromRoot('dist/web'),
+  migrationsDir: fromRoot('server/migrations'),
+  secretKey: randomBytes(32),
+  demo: false,
+  logLevel: 'info',
+  sessionHours: 24 * 7,
+});

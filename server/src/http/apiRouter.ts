@@ -1,0 +1,99 @@
+import { promisify } from 'node:util';
+
+import express, { type Request, type Response } from 'express';
+import { z } from 'zod';
+
+import { describeIssue, type Endpoint, idSchema } from '@dispensary/domain';
+
+import { requireAccess } from '../auth/actor';
+import { authenticate } from '../auth/sessions';
+import type { Services } from '../services';
+import { ApiError, notFound } from './errors';
+import type { FileAnswer, Route } from './route';
+
+const anyType = () => true;
+const readJson = promisify(express.json({ limit: '16mb', type: anyType }));
+const readFile = promisify(express.raw({ limit: '100mb', type: anyType }));
+
+function parse(schema: z.ZodType | undefined, value: unknown) {
+  const result = schema?.safeParse(value);
+  const issue = result?.error?.issues[0];
+  if (issue) {
+    throw new ApiError(400, {
+      code: 'invalid',
+      message: describeIssue(issue),
+      field: z.core.toDotPath(issue.path) || undefined,
+    });
+  }
+  return result?.data;
+}
+
+async function authorize(
+  services: Services,
+  { access }: Endpoint,
+  request: Request,
+) {
+  if (access === 'public') return undefined;
+  const token = /^Bearer (\S+)$/i.exec(
+    request.headers.authorization ?? '',
+  )?.[1];
+  const actor = await authenticate(services, token);
+  requireAccess(actor, access);
+  return actor;
+}
+
+async function readBody(
+  { body }: Endpoint,
+  request: Request,
+  response: Response,
+) {
+  if (!body) return undefined;
+  if (body === 'file') {
+    await readFile(request, response);
+    return request.body ?? Buffer.alloc(0);
+  }
+  await readJson(request, response);
+  return parse(body, request.body ?? {});
+}
+
+const paramsSchema = z.record(z.string(), idSchema);
+
+export function apiRouter(services: Services, routes: Route[]) {
+  const router = express.Router();
+  // Fixed paths go first, so that ":id" does not swallow a word.
+  const paramCount = ({ endpoint }: Route) => endpoint.path.split(':').length;
+
+  for (const { endpoint, handle } of routes.toSorted(
+    (a, b) => paramCount(a) - paramCount(b),
+  )) {
+    const method = endpoint.method.toLowerCase() as Lowercase<
+      Endpoint['method']
+    >;
+    router[method](endpoint.path, async (request, response) => {
+      // The body is read only for a caller who may use the route.
+      const actor = await authorize(services, endpoint, request);
+      const params = paramsSchema.safeParse({ ...request.params }).data;
+      if (!params) throw notFound('Record');
+      const query = parse(endpoint.query, request.query);
+      const body: unknown = await readBody(endpoint, request, response);
+      const answer = await handle({
+        services,
+        actor,
+        request,
+        params,
+        query,
+        body,
+      });
+
+      if (endpoint.response === 'file') {
+        const { filename, bytes } = answer as FileAnswer;
+        response.attachment(filename).send(bytes);
+      } else {
+        response.json(answer);
+      }
+    });
+  }
+  return router.use(() => {
+    throw notFound('Route');
+  });
+}

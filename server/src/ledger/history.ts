@@ -1,0 +1,33 @@
+import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
+
+import type { PageQuery } from '@dispensary/domain';
+
+import { readMany } from '../db/bulk';
+import { badCursor, toPage } from '../db/records';
+import { ledgerEntries } from '../db/schema';
+import type { Work } from '../work';
+import { getPackage } from './readPackages';
+
+const { orgId: _orgId, ...columns } = getTableColumns(ledgerEntries);
+export const ledgerEntryColumns = columns;
+
+export async function pageHistory(
+  work: Work,
+  packageId: string,
+  { limit, cursor }: PageQuery,
+) {
+  await getPackage(work, packageId);
+  if (cursor && !Number.isSafeInteger(Number(cursor))) throw badCursor();
+  const query = work.tx
+    .select(ledgerEntryColumns)
+    .from(ledgerEntries)
+    .where(
+      and(
+        eq(ledgerEntries.packageId, packageId),
+        cursor ? lt(ledgerEntries.id, Number(cursor)) : undefined,
+      ),
+    )
+    .orderBy(desc(ledgerEntries.id))
+    .limit(limit + 1);
+  return toPage(await readMany(work.tx, query), limit);
+}

@@ -1,0 +1,181 @@
+import {
+  addQuantity,
+  formatQuantity,
+  indexById,
+  type LedgerEntry,
+  type LedgerKind,
+  type Package,
+  packageLabel,
+  packageStatusOf,
+  quantityProblem,
+  unique,
+} from '@dispensary/domain';
+
+import type { Actor } from '../auth/actor';
+import { insertMany, updateMany } from '../db/bulk';
+import { ledgerEntries, packages } from '../db/schema';
+import { conflict, notFound } from '../http/errors';
+import type { Work } from '../work';
+import { readPackagesById } from './readPackages';
+
+export interface Posting {
+  packageId: string;
+  kind: LedgerKind;
+  /** Signed. */
+  change?: number;
+  /** The room it goes to; null puts it in transit. */
+  roomId?: string | null;
+  causeId?: string;
+  note?: string;
+  occurredAt?: string;
+  /** When not the work's actor, such as a rule that approved. */
+  actor?: Pick<Actor, 'id' | 'displayName'>;
+}
+
+type Position = Pick<Package, 'locationId' | 'quantity' | 'roomId'>;
+
+function entryFor(
+  work: Work,
+  before: Position,
+  posting: Posting,
+): Omit<LedgerEntry, 'id'> {
+  const { change = 0, roomId = before.roomId, actor = work.actor } = posting;
+  const balance = addQuantity(before.quantity, change);
+  return {
+    locationId: before.locationId,
+    packageId: posting.packageId,
+    kind: posting.kind,
+    change,
+    balance,
+    roomId,
+    status: packageStatusOf(roomId, balance),
+    fromRoomId: before.roomId,
+    actorId: actor.id,
+    actorName: actor.displayName,
+    causeId: posting.causeId ?? null,
+    note: posting.note ?? '',
+    occurredAt: posting.occurredAt ?? work.now,
+    recordedAt: work.now,
+  };
+}
+
+/**
+ * L2: the one way to change a package's quantity, room or status. Applies the
+ * postings in order, all or none, and answers with the changed packages.
+ */
+export async function postEntries(
+  work: Work,
+  locationId: string,
+  postings: readonly Posting[],
+) {
+  if (postings.length === 0) return [];
+  const version = await work.lock(locationId);
+  const changed = await readPackagesById(
+    work,
+    locationId,
+    unique(postings.map(posting => posting.packageId)),
+  );
+  const byId = indexById(changed);
+
+  const entries = postings.map(posting => {
+    const item = byId.get(posting.packageId);
+    if (!item) throw notFound('Package');
+    const entry = entryFor(work, item, posting);
+    const { balance: quantity, roomId, status } = entry;
+    const problem = quantityProblem(quantity, item.unitOfMeasure);
+    if (problem) {
+      const result = formatQuantity(quantity, item.unitOfMeasure);
+      throw conflict(
+        'bad_balance',
+        `${packageLabel(item)} would hold ${result}, and a quantity ${problem}`,
+      );
+    }
+    Object.assign(item, {
+      quantity,
+      roomId,
+      status,
+      version,
+      updatedAt: work.now,
+    });
+    return entry;
+  });
+
+  await insertMany(work.tx, ledgerEntries, entries);
+  await updateMany(
+    work.tx,
+    packages,
+    changed.map(({ id, quantity, roomId, status, updatedAt }) => ({
+      id,
+      quantity,
+      roomId,
+      status,
+      updatedAt,
+      version,
+    })),
+  );
+  work.publish(locationId, { packages: changed });
+  return changed;
+}
+
+export type NewPackage = Omit<
+  typeof packages.$inferInsert,
+  'orgId' | 'locationId' | 'status' | 'updatedAt' | 'version'
+> & {
+  id: string;
+  roomId: string | null;
+};
+
+/** Creates packages, each with the entry that its quantity starts from. */
+export async function openPackages(
+  work: Work,
+  locationId: string,
+  newPackages: readonly NewPackage[],
+  cause: Partial<
+    Pick<Posting, 'kind' | 'causeId' | 'note' | 'occurredAt'>
+  > = {},
+) {
+  if (newPackages.length === 0) return [];
+  const version = await work.lock(locationId);
+  const nothing = { locationId, quantity: 0, roomId: null };
+
+  await insertMany(
+    work.tx,
+    packages,
+    newPackages.map(item => ({
+      unitCost: null,
+      regulatorUnit: null,
+      tare: null,
+      lastCountedAt: null,
+      parentId: null,
+      checkpointAt: null,
+      ...item,
+      sourceTags: item.sourceTags ?? [],
+      alsoInRoomIds: item.alsoInRoomIds ?? [],
+      provisionalTag: item.provisionalTag ?? false,
+      locationId,
+      status: packageStatusOf(item.roomId, item.quantity),
+      updatedAt: work.now,
+      version,
+    })),
+  );
+  await insertMany(
+    work.tx,
+    ledgerEntries,
+    newPackages.map(({ id, quantity, roomId }) =>
+      entryFor(work, nothing, {
+        kind: 'opening',
+        ...cause,
+        packageId: id,
+        change: quantity,
+        roomId,
+      }),
+    ),
+  );
+  const opened = await readPackagesById(
+    work,
+    locationId,
+    newPackages.map(item => item.id),
+  );
+  work.publish(locationId, { packages: opened });
+  return opened;
+}

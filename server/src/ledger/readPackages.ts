@@ -1,0 +1,92 @@
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+
+import type { api, Package, ParsedQueryOf } from '@dispensary/domain';
+
+import { anyOf, readMany } from '../db/bulk';
+import { afterCursor, atLocation, found, toPage } from '../db/records';
+import { packageDepartures, packages, products } from '../db/schema';
+import type { Work } from '../work';
+
+const {
+  orgId: _orgId,
+  regulatorUnit: _regulatorUnit,
+  checkpointAt: _checkpointAt,
+  ...ownColumns
+} = getTableColumns(packages);
+
+const packageColumns = {
+  ...ownColumns,
+  productName: products.name,
+  sku: products.sku,
+  unitOfMeasure: products.unitOfMeasure,
+  category: products.category,
+  barcodes: products.barcodes,
+  unitCost: sql<
+    number | null
+  >`coalesce(${packages.unitCost}, ${products.unitCost})`,
+};
+
+const selectPackages = ({ tx }: Work, filter: SQL | undefined) =>
+  tx
+    .select(packageColumns)
+    .from(packages)
+    .innerJoin(products, eq(products.id, packages.productId))
+    .where(filter);
+
+/** The filter may name columns of packages and of products. */
+export const readPackages = (
+  work: Work,
+  filter: SQL | undefined,
+): Promise<Package[]> => readMany(work.tx, selectPackages(work, filter));
+
+export const readPackagesById = (
+  work: Work,
+  locationId: string,
+  ids: readonly string[],
+) =>
+  readPackages(
+    work,
+    and(eq(packages.locationId, locationId), anyOf(packages.id, ids)),
+  );
+
+export async function findPackage(work: Work, id: string | undefined) {
+  const [item] = id ? await readPackages(work, eq(packages.id, id)) : [];
+  if (item) work.requireLocation(item.locationId);
+  return item;
+}
+
+export const getPackage = async (work: Work, id: string) =>
+  found([await findPackage(work, id)], 'Package');
+
+export async function listPackages(
+  work: Work,
+  {
+    locationId,
+    roomId,
+    tag,
+    limit,
+    cursor,
+  }: ParsedQueryOf<typeof api.listPackages>,
+) {
+  const filter = and(
+    atLocation(work, packages.locationId, locationId),
+    roomId ? eq(packages.roomId, roomId) : undefined,
+    tag ? eq(packages.tag, tag) : undefined,
+    afterCursor(packages.id, cursor),
+  );
+  return toPage(
+    await readMany(
+      work.tx,
+      selectPackages(work, filter)
+        .orderBy(packages.id)
+        .limit(limit + 1),
+    ),
+    limit,
+  );
+}
+
+/** Narrows a filter to packages that are at the location, or were sent from it. */
+export const everHeldAt = (locationId: string, filter: SQL) =>
+  sql`${filter} and (${packages.locationId} = ${locationId} or exists (
+    select from ${packageDepartures}
+    where ${packageDepartures.locationId} = ${locationId} and ${packageDepartures.packageId} = ${packages.id}))`;

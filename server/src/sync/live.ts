@@ -1,0 +1,71 @@
+import { type DefaultEventsMap, Server } from 'socket.io';
+
+import {
+  CHANGE_EVENTS,
+  CHANGE_KINDS,
+  type Changes,
+  type ClientEvents,
+  indexById,
+} from '@dispensary/domain';
+
+import type { Actor } from '../auth/actor';
+
+/** Past this many records, devices fetch a change in one request. */
+const MAX_EVENTS = 100;
+
+export const channels = {
+  location: (id: string) => `location:${id}`,
+  organization: (id: string) => `organization:${id}`,
+  user: (id: string) => `user:${id}`,
+  session: (id: string) => `session:${id}`,
+};
+
+function eventsOf(changes: Partial<Changes>[]) {
+  return CHANGE_KINDS.flatMap(kind => {
+    // A record changed twice in one transaction is sent once, as it ended.
+    const records = indexById(
+      changes.flatMap<{ id: string }>(change => change[kind] ?? []),
+    );
+    return Array.from(records.values(), record => ({
+      name: CHANGE_EVENTS[kind],
+      record,
+    }));
+  });
+}
+
+/** What the server tells devices. */
+export function createLive() {
+  const io = new Server<
+    ClientEvents,
+    DefaultEventsMap,
+    DefaultEventsMap,
+    { actor: Actor }
+  >({
+    serveClient: false,
+    maxHttpBufferSize: 10_000,
+  });
+
+  return {
+    io,
+    announce(locationId: string, version: number, changes: Partial<Changes>[]) {
+      const channel = io.to(channels.location(locationId));
+      const events = eventsOf(changes);
+      const complete = events.length <= MAX_EVENTS;
+      if (complete)
+        for (const { name, record } of events) channel.emit(name, record);
+      channel.emit('location.advanced', { locationId, version, complete });
+    },
+    organizationChanged(orgId: string) {
+      io.to(channels.organization(orgId)).emit('account.updated');
+    },
+    /** Closes the user's channels; their devices must join again under the new access. */
+    accessChanged(userId: string) {
+      io.in(channels.user(userId)).disconnectSockets(true);
+    },
+    endSession(sessionId: string) {
+      io.in(channels.session(sessionId)).disconnectSockets(true);
+    },
+  };
+}
+
+export type Live = ReturnType<typeof createLive>;
