@@ -63,11 +63,22 @@ export function navigate(...destination: Destination) {
 
 /** Opens a screen in place of the current one, which Back then skips. */
 export function replace(...destination: Destination) {
-  const current = navigationRef.getCurrentRoute();
+  const current = navigationRef.isReady() && navigationRef.getCurrentRoute();
   if (current && !isTab(current.name)) goBack();
   navigate(...destination);
 }
 
 export function goBack() {
-  if (navigationRef.canGoBack()) navigationRef.goBack();
+  if (navigationRef.isReady()) navigationRef.dispatch(StackActions.pop());
+}
+
+/** Where the navigator opens the next time that it mounts. */
+export const start: {
+  hasReadUrl: boolean;
+  route?: { name: string; params?: object };
+} = { hasReadUrl: false };
+
+/** Call before signing in or picking a location, to land on another screen than the first. */
+export function continueAt(...[name, params]: Destination) {
+  start.route = { name, params };
 }

@@ -1,4 +1,4 @@
-export { goBack, navigate, replace } from './actions';
+export { continueAt, goBack, navigate, replace } from './actions';
 export type {
   Destination,
   RouteName,

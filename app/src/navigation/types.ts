@@ -41,3 +41,7 @@ export type Destination = {
     ? [name: Name, params?: RouteParams[Name]]
     : [name: Name, params: RouteParams[Name]];
 }[RouteName];
+
+export interface NamedScreen extends ScreenDefinition {
+  name: string;
+}

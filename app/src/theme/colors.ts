@@ -25,6 +25,7 @@ const light = {
   onAccent: '#FFFFFF',
   scan: '#FFD633',
   onScan: '#000000',
+  toast: '#323236',
 };
 
 export type Colors = typeof light;

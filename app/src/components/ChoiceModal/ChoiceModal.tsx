@@ -1,0 +1,71 @@
+import { useMemo, useState } from 'react';
+
+import { GroupedList } from '../GroupedList';
+import { Modal } from '../Modal';
+import { Row } from '../Row';
+import { matchesSearch, SearchField } from '../SearchField';
+import type { ChoiceProps } from '../types';
+
+export interface ChoiceModalProps<
+  Value extends string,
+> extends ChoiceProps<Value> {
+  open: boolean;
+  onClose: () => void;
+}
+
+function Choices<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: ChoiceModalProps<Value>) {
+  const [search, setSearch] = useState('');
+  const sections = useMemo(
+    () => [
+      {
+        key: 'options',
+        data: options.filter(option =>
+          matchesSearch(search, option.label, option.detail),
+        ),
+      },
+    ],
+    [options, search],
+  );
+  return (
+    <Modal title={label} onClose={onClose} scroll={false}>
+      <SearchField label="Search" value={search} onChange={setSearch} />
+      <GroupedList
+        sections={sections}
+        keyOf={option => option.value}
+        empty={
+          search
+            ? {
+                icon: 'search',
+                title: 'No matches',
+                action: { label: 'Clear search', onPress: () => setSearch('') },
+              }
+            : { title: 'Nothing to choose from yet' }
+        }
+        renderRow={option => (
+          <Row
+            label={option.label}
+            detail={option.detail}
+            checked={option.value === value}
+            onPress={() => {
+              onChange(option.value);
+              onClose();
+            }}
+          />
+        )}
+      />
+    </Modal>
+  );
+}
+
+/** One choice from a list too long for a picker. */
+export function ChoiceModal<Value extends string>(
+  props: ChoiceModalProps<Value>,
+) {
+  return props.open ? <Choices {...props} /> : null;
+}

@@ -1,0 +1,36 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+
+import { type Tone, toneColor, useColors } from '@/theme';
+
+import { glyphs } from './glyphs';
+
+export type IconName = keyof typeof glyphs;
+
+export interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  /** For an icon on a filled surface, where no tone applies. */
+  color?: string;
+}
+
+/** Always decoration: the control around it carries the label. */
+export function Icon({ name, size = 22, tone = 'default', color }: IconProps) {
+  const colors = useColors();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={glyphs[name]}
+      size={size}
+      color={color ?? toneColor(colors, tone)}
+      style={{ width: size, height: size, lineHeight: size }}
+    />
+  );
+}
+
+/** So that a message's tone never rests on colour alone. */
+export const toneIcons: Partial<Record<Tone, IconName>> = {
+  success: 'done',
+  warning: 'warning',
+  danger: 'error',
+};

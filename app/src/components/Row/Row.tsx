@@ -1,0 +1,189 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+
+import { size, space, tint, type Tone, useColors } from '@/theme';
+
+import { Badge, type BadgeProps } from '../Badge';
+import { Hairline } from '../Cell';
+import { Icon } from '../Icon';
+import { Padded } from '../Inset';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { RowIcon, type RowIconProps } from './RowIcon';
+
+export interface RowProps extends Partial<RowIconProps> {
+  label: string;
+  detail?: string;
+  /** A tag, SKU or key, set in the monospaced face. */
+  code?: string;
+  value?: string;
+  valueTone?: Tone;
+  valueDetail?: string;
+  badge?: BadgeProps;
+  /** A control beside the row, pressed apart from it. */
+  trailing?: ReactNode;
+  /** A block beneath the row, such as its buttons. */
+  children?: ReactNode;
+  kind?: 'action' | 'destructive';
+  /** Not dealt with yet, such as an uncounted package. */
+  dimmed?: boolean;
+  /** Shown in the pane beside the list. */
+  selected?: boolean;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
+  disabled?: boolean;
+  onPress?: () => unknown;
+  accessibilityLabel?: string;
+}
+
+const kindTones = { action: 'accent', destructive: 'danger' } as const;
+
+function RowContent({
+  label,
+  detail,
+  code,
+  value,
+  valueTone = 'secondary',
+  valueDetail,
+  badge,
+  icon,
+  iconTone,
+  iconBadge,
+  kind,
+  dimmed,
+  checked,
+  onPress,
+  trailing,
+}: RowProps) {
+  const tone = dimmed ? 'secondary' : kind && kindTones[kind];
+  return (
+    <>
+      {icon && (
+        <RowIcon
+          icon={icon}
+          iconTone={tone ?? iconTone}
+          iconBadge={iconBadge}
+        />
+      )}
+      <View style={styles.words}>
+        <Text tone={tone}>{label}</Text>
+        {!!detail && (
+          <Text variant="footnote" tone="secondary">
+            {detail}
+          </Text>
+        )}
+        {!!code && (
+          <Text variant="code" tone="secondary">
+            {code}
+          </Text>
+        )}
+      </View>
+      {!!(value || valueDetail || badge) && (
+        <View style={styles.values}>
+          {!!value && (
+            <Text tone={valueTone} align="right">
+              {value}
+            </Text>
+          )}
+          {!!valueDetail && (
+            <Text variant="footnote" tone="secondary" align="right">
+              {valueDetail}
+            </Text>
+          )}
+          {badge && (
+            <View style={styles.badge}>
+              <Badge {...badge} />
+            </View>
+          )}
+        </View>
+      )}
+      {checked !== undefined ? (
+        <Icon
+          name={checked ? 'done' : 'unchecked'}
+          tone={checked ? 'accent' : 'secondary'}
+        />
+      ) : (
+        onPress &&
+        !kind &&
+        !trailing && (
+          <View style={styles.chevron}>
+            <Icon name="forward" tone="secondary" />
+          </View>
+        )
+      )}
+    </>
+  );
+}
+
+export function Row(props: RowProps) {
+  const {
+    icon,
+    trailing,
+    children,
+    selected,
+    checked,
+    disabled,
+    onPress,
+    accessibilityLabel,
+  } = props;
+  const colors = useColors();
+  return (
+    <View style={selected && { backgroundColor: tint(colors.accentFill) }}>
+      <Hairline inset={space.lg + (icon ? size.iconTile + space.md : 0)} />
+      <View style={styles.line}>
+        {onPress ? (
+          <Touchable
+            role={checked === undefined ? 'button' : 'checkbox'}
+            aria-checked={checked}
+            aria-label={accessibilityLabel}
+            disabled={disabled}
+            onPress={onPress}
+            style={styles.content}
+          >
+            <RowContent {...props} />
+          </Touchable>
+        ) : (
+          <View
+            accessible
+            role={accessibilityLabel ? 'group' : undefined}
+            aria-label={accessibilityLabel}
+            style={styles.content}
+          >
+            <RowContent {...props} />
+          </View>
+        )}
+        {!!trailing && <Padded style={styles.trailing}>{trailing}</Padded>}
+      </View>
+      {!!children && <Padded style={styles.below}>{children}</Padded>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.row,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, gap: 1 },
+  values: { alignItems: 'flex-end', gap: 1, maxWidth: '55%' },
+  badge: { maxWidth: '100%' },
+  chevron: { marginHorizontal: -space.sm, opacity: 0.55 },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingRight: space.md,
+    paddingVertical: 3,
+  },
+  below: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
+});

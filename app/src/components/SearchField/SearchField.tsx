@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, space, useColors } from '@/theme';
+
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Input } from '../Input';
+import { usePageMargins } from '../Inset';
+
+export interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  placeholder?: string;
+  onSubmit?: () => void;
+}
+
+export function SearchField({
+  label,
+  value,
+  onChange,
+  placeholder = label,
+  onSubmit,
+}: SearchFieldProps) {
+  return (
+    <View
+      style={[
+        styles.field,
+        usePageMargins(space.md),
+        { backgroundColor: useColors().fill },
+      ]}
+    >
+      <Icon name="search" tone="secondary" size={20} />
+      <Input
+        kind="search"
+        role="searchbox"
+        label={label}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+      />
+      {!!value && (
+        <IconButton
+          icon="clear"
+          tone="secondary"
+          label="Clear"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Whether every word typed occurs in the texts, in any order and case. */
+export function matchesSearch(
+  search: string,
+  ...texts: (string | undefined)[]
+) {
+  const all = texts.join(' ').toLowerCase();
+  return search
+    .toLowerCase()
+    .split(/\s+/)
+    .every(word => all.includes(word));
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radius.sheet,
+  },
+});
