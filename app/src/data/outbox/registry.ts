@@ -1,4 +1,9 @@
+import {
+  countOperation,
+  startAuditOperation,
+} from '@/features/audits/operations';
+
 import type { Operation } from './operation';
 
 /** Every kind that a release has ever queued must stay in this list. */
-export const operations: Operation[] = [];
+export const operations: Operation[] = [startAuditOperation, countOperation];

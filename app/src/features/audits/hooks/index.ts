@@ -1,0 +1,3 @@
+export * from './useAuditCount';
+export * from './useStartAudit';
+export { useStockIndex } from './useStockIndex';
