@@ -38,8 +38,17 @@ const REPEATED_LOSSES = 3;
 
 export interface CauseEvidence {
   tare: Package['tare'];
-  /** The discrepancies of every package of the same product at the location. */
-  ofProduct: readonly Discrepancy[];
+  /** The product's differences at the location, less rejections and reversals. */
+  ofProduct: readonly Pick<
+    Discrepancy,
+    | 'id'
+    | 'packageId'
+    | 'tag'
+    | 'auditId'
+    | 'transferId'
+    | 'countedAt'
+    | 'delta'
+  >[];
   sales: readonly Pick<LedgerEntry, 'change' | 'occurredAt'>[];
   roomName: (roomId: string | null) => string;
 }
@@ -52,17 +61,11 @@ type Detector = (
 const minutesBetween = (from: string, to: string) =>
   (Date.parse(to) - Date.parse(from)) / 60_000;
 
-/** What is left of a difference after rejections and reversals. */
-const standingDelta = (discrepancy: Discrepancy) =>
-  discrepancy.status === 'rejected' || discrepancy.reversesId
-    ? 0
-    : addQuantity(discrepancy.delta, discrepancy.reversedDelta);
-
 const oppositeTag: Detector = (found, { ofProduct }) => {
   const twin = ofProduct.find(
     other =>
       other.packageId !== found.packageId &&
-      standingDelta(other) === -found.delta &&
+      other.delta === -found.delta &&
       Math.abs(minutesBetween(found.countedAt, other.countedAt)) <=
         7 * DAY_MINUTES,
   );
@@ -70,7 +73,7 @@ const oppositeTag: Detector = (found, { ofProduct }) => {
     twin && {
       kind: 'oppositeTag',
       title: 'Mixed up with another tag',
-      evidence: `Tag ${twin.tag} of the same product is off by ${formatDelta(twin.delta, twin.unitOfMeasure)}. Stock may have been sold or shelved under the wrong tag.`,
+      evidence: `Tag ${twin.tag} of the same product is off by ${formatDelta(twin.delta, found.unitOfMeasure)}. Stock may have been sold or shelved under the wrong tag.`,
       discrepancyId: twin.id,
     }
   );
@@ -151,14 +154,14 @@ const repeatedLosses: Detector = (found, { ofProduct }) => {
   if (found.delta > 0) return undefined;
   const losses = ofProduct.filter(other => {
     const age = minutesBetween(other.countedAt, found.countedAt) / DAY_MINUTES;
-    return standingDelta(other) < 0 && age >= 0 && age <= CAUSE_HISTORY_DAYS;
+    return other.delta < 0 && age >= 0 && age <= CAUSE_HISTORY_DAYS;
   });
   // Several tags that came up short in one audit are one occasion.
   const occasions = new Set(
     losses.map(loss => loss.auditId ?? loss.transferId),
   );
   if (occasions.size < REPEATED_LOSSES) return undefined;
-  const lost = -sumQuantities(losses.map(standingDelta));
+  const lost = -sumQuantities(losses.map(loss => loss.delta));
   return {
     kind: 'repeatedLosses',
     title: 'Repeated losses',

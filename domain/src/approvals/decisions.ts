@@ -69,6 +69,18 @@ export function approvalProblem(
   return undefined;
 }
 
+/** A late sale can change a delta while the approver is looking at it. */
+export const changedSinceSeen = (
+  { delta, unitOfMeasure }: Discrepancy,
+  seenDelta = delta,
+): DecisionProblem | undefined =>
+  seenDelta === delta
+    ? undefined
+    : {
+        code: 'changed',
+        message: `The difference is now ${formatDelta(delta, unitOfMeasure)}. Look at it again.`,
+      };
+
 /** Stays pending when this is the first of two approvals. */
 export function withApproval(
   discrepancy: Discrepancy,

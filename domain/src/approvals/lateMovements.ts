@@ -1,5 +1,10 @@
 import type { Package } from '../catalog/records';
-import { addQuantity, subtractQuantity, sumQuantities } from '../quantity';
+import {
+  addQuantity,
+  MAX_QUANTITY,
+  subtractQuantity,
+  sumQuantities,
+} from '../quantity';
 import {
   byCountTime,
   type CountSource,
@@ -75,7 +80,7 @@ export function reversalsFor(
 }
 
 /** The book quantity once these movements and their reversals are applied. */
-export const quantityAfterMovements = (
+const quantityAfterMovements = (
   bookQty: number,
   approved: readonly Discrepancy[],
   movements: readonly DatedChange[],
@@ -85,6 +90,46 @@ export const quantityAfterMovements = (
     ...movements.map(movement => movement.change),
     totalDelta(reversalsFor(approved, movements)),
   ]);
+
+/** L4: parts a package's movements into those that fit once A3 is applied, and the rest. */
+export function fitMovements<Movement extends DatedChange & { id: string }>(
+  bookQty: number,
+  approved: readonly Discrepancy[],
+  movements: readonly Movement[],
+) {
+  // All that matters of a movement's time is which count came next, so the
+  // movements of each stretch between counts are kept as one sum.
+  const stretches = [...approved]
+    .sort(byCountTime)
+    .map(({ countedAt }) => ({ at: countedAt, change: 0 }));
+  const sinceLastCount = { change: 0 };
+  const accepted: Movement[] = [];
+  const refused: { id: string; available: number }[] = [];
+  let available = bookQty;
+
+  for (const movement of movements) {
+    const stretch =
+      stretches.find(({ at }) => movement.at <= at) ?? sinceLastCount;
+    const without = stretch.change;
+    stretch.change = addQuantity(without, movement.change);
+    const left = quantityAfterMovements(
+      addQuantity(bookQty, sinceLastCount.change),
+      approved,
+      stretches,
+    );
+    if (left >= 0 && left <= MAX_QUANTITY) {
+      available = left;
+      accepted.push(movement);
+    } else {
+      stretch.change = without;
+      refused.push({ id: movement.id, available });
+    }
+  }
+  // A return can take the place of the reversal that let an earlier sale fit.
+  if (approved.length > 0)
+    accepted.sort((a, b) => Math.sign(b.change) - Math.sign(a.change));
+  return { accepted, refused };
+}
 
 /**
  * The reversed discrepancy and its reversal. The regulator is owed back only
