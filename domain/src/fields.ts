@@ -34,6 +34,8 @@ export const textSchema = (maxLength: number) =>
       'has a character that cannot be stored',
     );
 
+export const flagSchema = z.boolean('must be true or false');
+
 export const nameSchema = textSchema(200).min(1, 'is required');
 export const noteSchema = textSchema(1000);
 

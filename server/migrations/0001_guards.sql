@@ -35,3 +35,6 @@ FOR EACH STATEMENT EXECUTE FUNCTION refuse_edit();
 --> statement-breakpoint
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON count_entries
 FOR EACH STATEMENT EXECUTE FUNCTION refuse_edit();
+--> statement-breakpoint
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON access_changes
+FOR EACH STATEMENT EXECUTE FUNCTION refuse_edit();

@@ -7,6 +7,7 @@ import { type Actor, requireLocation } from './auth/actor';
 import { type Db, drizzleOn } from './db/connect';
 import { found } from './db/records';
 import { locations } from './db/schema';
+import { conflict } from './http/errors';
 import type { Services } from './services';
 
 /** One transaction by one actor, confined to their organization. */
@@ -73,14 +74,20 @@ function createWork(
       const held = locked.get(locationId);
       if (held) return held.version;
       requireLocation(this.actor, locationId);
-      const { version } = found(
+      const { version, name, active } = found(
         await tx
           .update(locations)
           .set({ version: sql`${locations.version} + 1` })
           .where(eq(locations.id, locationId))
-          .returning({ version: locations.version }),
+          .returning({
+            version: locations.version,
+            name: locations.name,
+            active: locations.active,
+          }),
         'Location',
       );
+      if (!active && this.actor.kind !== 'system')
+        throw conflict('location_inactive', `${name} is deactivated`);
       // Time spent waiting must not date this work before the one it waited for.
       if (locked.size === 0) work.now = clock();
       const changes: Partial<Changes>[] = [];

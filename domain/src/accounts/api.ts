@@ -1,19 +1,23 @@
 import { z } from 'zod';
 
 import { locationSchema } from '../catalog/records';
+import { unique } from '../collections';
 import { endpoint } from '../endpoint';
 import {
   batchOf,
   emptySchema,
+  flagSchema,
   idSchema,
   listQuerySchema,
   nameSchema,
   pageOf,
+  pageQuerySchema,
   textSchema,
 } from '../fields';
 import { roleSchema } from '../permissions';
 import { quantitySchema } from '../quantity';
-import { organizationSchema, userSchema } from './records';
+import { oneTimeCodeSchema, typedCodeSchema } from './oneTimeCode';
+import { accessChangeSchema, organizationSchema, userSchema } from './records';
 
 export const emailSchema = textSchema(254)
   .toLowerCase()
@@ -28,6 +32,16 @@ export const newPasswordSchema = passwordSchema.min(
   'needs at least 8 characters',
 );
 
+export const userFieldsSchema = z.object({
+  displayName: nameSchema,
+  email: emailSchema,
+  role: roleSchema,
+  canApproveDiscrepancies: flagSchema,
+  locationIds: batchOf(idSchema).overwrite(unique),
+});
+
+const sessionSchema = z.object({ token: z.string(), user: userSchema });
+
 export const accountsApi = {
   health: endpoint({
     method: 'GET',
@@ -38,6 +52,8 @@ export const accountsApi = {
       service: z.literal('dispensary-inventory'),
       time: z.string(),
       demo: z.boolean(),
+      /** No organization exists yet. */
+      needsSetup: z.boolean(),
     }),
   }),
   signIn: endpoint({
@@ -49,7 +65,7 @@ export const accountsApi = {
       email: emailSchema,
       password: passwordSchema.min(1, 'is required'),
     }),
-    response: z.object({ token: z.string(), user: userSchema }),
+    response: sessionSchema,
   }),
   signOut: endpoint({
     method: 'DELETE',
@@ -121,17 +137,71 @@ export const accountsApi = {
   createUser: endpoint({
     method: 'POST',
     path: '/users',
-    summary: 'Add a user',
+    summary: 'Add a user; without a password, invite them with a one-time code',
     access: 'admin',
-    body: z.object({
+    body: userFieldsSchema.extend({
       id: idSchema.optional(),
-      displayName: nameSchema,
-      email: emailSchema,
-      role: roleSchema,
-      canApproveDiscrepancies: z.boolean().default(false),
-      locationIds: batchOf(idSchema).default([]),
+      canApproveDiscrepancies:
+        userFieldsSchema.shape.canApproveDiscrepancies.default(false),
+      locationIds: userFieldsSchema.shape.locationIds.default([]),
       password: newPasswordSchema.optional(),
     }),
+    response: userSchema.extend({ invitation: oneTimeCodeSchema.optional() }),
+  }),
+  updateUser: endpoint({
+    method: 'PATCH',
+    path: '/users/:id',
+    summary: "Change a user's details or access, or deactivate them",
+    access: 'admin',
+    body: userFieldsSchema.extend({ active: flagSchema }).partial(),
     response: userSchema,
+  }),
+  resetPassword: endpoint({
+    method: 'POST',
+    path: '/users/:id/reset',
+    summary: "End a user's password and sessions, and issue a one-time code",
+    access: 'admin',
+    response: oneTimeCodeSchema,
+  }),
+  listAccessChanges: endpoint({
+    method: 'GET',
+    path: '/access-changes',
+    summary: 'Every change of access, newest first',
+    access: 'admin',
+    query: pageQuerySchema.extend({ userId: idSchema.optional() }),
+    response: pageOf(accessChangeSchema),
+  }),
+  changePassword: endpoint({
+    method: 'PUT',
+    path: '/me/password',
+    summary: "Change the caller's password, signing their other devices out",
+    access: 'member',
+    body: z.object({
+      currentPassword: passwordSchema.min(1, 'is required'),
+      password: newPasswordSchema,
+    }),
+    response: emptySchema,
+  }),
+  redeemCode: endpoint({
+    method: 'POST',
+    path: '/sessions/code',
+    summary: 'Choose a password with an invitation or reset code, and sign in',
+    access: 'public',
+    body: z.object({ code: typedCodeSchema, password: newPasswordSchema }),
+    response: sessionSchema,
+  }),
+  setUp: endpoint({
+    method: 'POST',
+    path: '/setup',
+    summary: 'Create the organization and its admin with the first-run code',
+    access: 'public',
+    body: z.object({
+      code: typedCodeSchema,
+      organizationName: nameSchema,
+      displayName: nameSchema,
+      email: emailSchema,
+      password: newPasswordSchema,
+    }),
+    response: sessionSchema,
   }),
 };

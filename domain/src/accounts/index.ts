@@ -1,2 +1,4 @@
+export * from './accessChanges';
 export * from './api';
+export * from './oneTimeCode';
 export * from './records';

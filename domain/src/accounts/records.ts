@@ -23,5 +23,19 @@ export const userSchema = z.object({
   locationIds: z.array(idSchema),
   pushToken: z.string().nullable(),
   active: z.boolean(),
+  /** False from an invitation or a reset until its code is used. */
+  hasPassword: z.boolean(),
 });
 export type User = z.infer<typeof userSchema>;
+
+/** Names are kept as they were at the time. */
+export const accessChangeSchema = z.object({
+  id: z.number(),
+  userId: idSchema,
+  userName: z.string(),
+  actorId: z.string(),
+  actorName: z.string(),
+  changes: z.array(z.string()),
+  at: timeSchema,
+});
+export type AccessChange = z.infer<typeof accessChangeSchema>;

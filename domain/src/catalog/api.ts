@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { unique } from '../collections';
 import { endpoint, readEndpoints } from '../endpoint';
 import {
   batchOf,
+  flagSchema,
   idSchema,
   listQuerySchema,
   nameSchema,
@@ -23,6 +25,34 @@ export const unitCostSchema = z
   .min(0, 'cannot be negative')
   .max(1_000_000, 'cannot be more than 1,000,000');
 
+export const locationFieldsSchema = z.object({
+  name: nameSchema,
+  licenseNumber: textSchema(100),
+  timeZone: textSchema(100).refine(
+    isTimeZone,
+    'must be a time zone such as America/Denver',
+  ),
+  countEveryDays: z
+    .int('must be a whole number of days')
+    .min(1, 'must be at least 1 day')
+    .max(366, 'can be at most 366 days'),
+});
+
+export const roomFieldsSchema = z.object({ name: nameSchema });
+
+export const productFieldsSchema = z.object({
+  sku: textSchema(100),
+  name: nameSchema,
+  unitOfMeasure: unitOfMeasureSchema,
+  category: textSchema(200),
+  barcodes: batchOf(textSchema(100).min(1, 'is required'), 100).overwrite(
+    unique,
+  ),
+  unitCost: unitCostSchema.nullable(),
+});
+
+const alsoInRoomIdsSchema = batchOf(idSchema, 100).overwrite(unique);
+
 const locations = readEndpoints('/locations', 'locations', locationSchema);
 const rooms = readEndpoints('/rooms', 'rooms', roomSchema);
 const products = readEndpoints('/products', 'products', productSchema);
@@ -36,14 +66,20 @@ export const catalogApi = {
     path: '/locations',
     summary: 'Add a location',
     access: 'admin',
-    body: z.object({
-      id: idSchema.optional(),
-      name: nameSchema,
-      licenseNumber: textSchema(100).default(''),
-      timeZone: textSchema(100)
-        .refine(isTimeZone, 'must be a time zone such as America/Denver')
-        .optional(),
-    }),
+    body: locationFieldsSchema
+      .partial({ timeZone: true, countEveryDays: true })
+      .extend({
+        id: idSchema.optional(),
+        licenseNumber: locationFieldsSchema.shape.licenseNumber.default(''),
+      }),
+    response: locationSchema,
+  }),
+  updateLocation: endpoint({
+    method: 'PATCH',
+    path: '/locations/:id',
+    summary: 'Change a location, or deactivate one with no stock or open work',
+    access: 'admin',
+    body: locationFieldsSchema.extend({ active: flagSchema }).partial(),
     response: locationSchema,
   }),
   listRooms: rooms.list,
@@ -60,6 +96,14 @@ export const catalogApi = {
     }),
     response: roomSchema,
   }),
+  updateRoom: endpoint({
+    method: 'PATCH',
+    path: '/rooms/:id',
+    summary: 'Rename a room, or deactivate an empty one',
+    access: 'admin',
+    body: roomFieldsSchema.extend({ active: flagSchema }).partial(),
+    response: roomSchema,
+  }),
   listProducts: products.list,
   getProduct: products.get,
   createProduct: endpoint({
@@ -67,15 +111,21 @@ export const catalogApi = {
     path: '/products',
     summary: 'Add a product',
     access: 'manager',
-    body: z.object({
-      id: idSchema.optional(),
-      sku: textSchema(100).default(''),
-      name: nameSchema,
-      unitOfMeasure: unitOfMeasureSchema,
-      category: textSchema(200).default(''),
-      barcodes: batchOf(textSchema(100).min(1, 'is required'), 100).optional(),
-      unitCost: unitCostSchema.nullish(),
-    }),
+    body: productFieldsSchema
+      .partial({ barcodes: true, unitCost: true })
+      .extend({
+        id: idSchema.optional(),
+        sku: productFieldsSchema.shape.sku.default(''),
+        category: productFieldsSchema.shape.category.default(''),
+      }),
+    response: productSchema,
+  }),
+  updateProduct: endpoint({
+    method: 'PATCH',
+    path: '/products/:id',
+    summary: 'Change a product; its unit only while it has no packages',
+    access: 'manager',
+    body: productFieldsSchema.partial(),
     response: productSchema,
   }),
   listPackages: endpoint({
@@ -99,8 +149,29 @@ export const catalogApi = {
       tag: tagSchema,
       quantity: quantitySchema,
       sourceTags: batchOf(tagSchema, 100).optional(),
-      alsoInRoomIds: batchOf(idSchema, 100).optional(),
+      alsoInRoomIds: alsoInRoomIdsSchema.optional(),
     }),
+    response: packageSchema,
+  }),
+  updatePackage: endpoint({
+    method: 'PATCH',
+    path: '/packages/:id',
+    summary: "Change a package's cost, or the other rooms that it is kept in",
+    access: 'manager',
+    body: z
+      .strictObject(
+        {
+          alsoInRoomIds: alsoInRoomIdsSchema,
+          unitCost: unitCostSchema.nullable(),
+        },
+        {
+          error: issue =>
+            issue.code === 'unrecognized_keys'
+              ? `cannot edit ${issue.keys[0]}: stock changes only by a count, a movement or a move`
+              : undefined,
+        },
+      )
+      .partial(),
     response: packageSchema,
   }),
 };

@@ -6,8 +6,10 @@ import { locationRecords } from '../catalog/locations';
 import { anyOf } from '../db/bulk';
 import { locations, organizations, users } from '../db/schema';
 import { route } from '../http/route';
+import { listAccessChanges } from './accessChanges';
+import { createUser, resetPassword, updateUser } from './manageUsers';
 import { getOrganization } from './organizations';
-import { createUser, getUser, listUsers } from './users';
+import { getUser, listUsers } from './users';
 
 export const accountsRoutes = [
   route(api.getAccount, async work => ({
@@ -42,4 +44,13 @@ export const accountsRoutes = [
   route(api.listUsers, (work, { query }) => listUsers(work, query)),
   route(api.getUser, (work, { params }) => getUser(work, params.id)),
   route(api.createUser, (work, { body }) => createUser(work, body)),
+  route(api.updateUser, (work, { params, body }) =>
+    updateUser(work, params.id, body),
+  ),
+  route(api.resetPassword, (work, { params }) =>
+    resetPassword(work, params.id),
+  ),
+  route(api.listAccessChanges, (work, { query }) =>
+    listAccessChanges(work, query),
+  ),
 ];

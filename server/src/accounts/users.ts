@@ -1,23 +1,27 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
-import type { api, ParsedBodyOf, ParsedQueryOf } from '@dispensary/domain';
+import type { api, ParsedQueryOf } from '@dispensary/domain';
 
-import { hashPassword } from '../auth/secrets';
 import { afterCursor, found, toPage } from '../db/records';
 import { users } from '../db/schema';
 import type { Work } from '../work';
 
-const { passwordHash: _passwordHash, ...publicColumns } =
-  getTableColumns(users);
+const {
+  passwordHash: _passwordHash,
+  codeHash: _codeHash,
+  codeExpiresAt: _codeExpiresAt,
+  ...publicColumns
+} = getTableColumns(users);
 
 export const userColumns = {
   ...publicColumns,
+  hasPassword: sql<boolean>`users.password_hash is not null`,
   locationIds: sql<string[]>`case when users.role = 'admin'
     then array(select id from locations where org_id = users.org_id)
     else users.location_ids end`,
 };
 
-const selectUser = ({ tx }: Work, id: string) =>
+export const selectUser = ({ tx }: Work, id: string) =>
   tx.select(userColumns).from(users).where(eq(users.id, id));
 
 export const getUser = async (work: Work, id: string) =>
@@ -42,21 +46,4 @@ export async function listUsers(
     .orderBy(users.id)
     .limit(limit + 1);
   return toPage(rows, limit);
-}
-
-export async function createUser(
-  work: Work,
-  { password, ...fields }: ParsedBodyOf<typeof api.createUser>,
-) {
-  const [repeated] = fields.id ? await selectUser(work, fields.id) : [];
-  if (repeated) return repeated;
-  fields.locationIds.forEach(work.requireLocation);
-  const passwordHash = password && (await hashPassword(password));
-  return found(
-    await work.tx
-      .insert(users)
-      .values({ ...fields, passwordHash })
-      .returning(userColumns),
-    'User',
-  );
 }

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 
 import type { User } from '@dispensary/domain';
 
@@ -9,6 +9,7 @@ import { prepared } from '../db/prepared';
 import { sessions, users } from '../db/schema';
 import { unauthorized } from '../http/errors';
 import type { Services } from '../services';
+import type { Work } from '../work';
 import type { Actor } from './actor';
 import { hashToken, newToken, passwordMatches } from './secrets';
 
@@ -86,4 +87,24 @@ export async function endSession(
 ) {
   await database.db.delete(sessions).where(eq(sessions.id, sessionId));
   live.endSession(sessionId);
+}
+
+/** Signs the user out on every device, but for the session to keep. */
+export async function endSessionsOf(
+  work: Work,
+  userId: string,
+  keptId?: string,
+) {
+  const ended = await work.tx
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        keptId ? ne(sessions.id, keptId) : undefined,
+      ),
+    )
+    .returning({ id: sessions.id });
+  work.afterCommit(() =>
+    ended.forEach(({ id }) => work.services.live.endSession(id)),
+  );
 }

@@ -1,8 +1,18 @@
-import { type api, type ParsedBodyOf, productSchema } from '@dispensary/domain';
+import { eq } from 'drizzle-orm';
+
+import {
+  type api,
+  groupBy,
+  type ParsedBodyOf,
+  productSchema,
+} from '@dispensary/domain';
 
 import { found, recordsOf } from '../db/records';
-import { products } from '../db/schema';
+import { packages, products } from '../db/schema';
+import { invalid } from '../http/errors';
+import { describePackages } from '../ledger/describePackages';
 import type { Work } from '../work';
+import { locationRecords, lockAnyLocation } from './locations';
 
 export const productRecords = recordsOf(products, productSchema, 'Product');
 
@@ -18,3 +28,41 @@ export const createProduct = async (
       .returning(productRecords.columns),
     'Product',
   );
+
+export async function updateProduct(
+  work: Work,
+  id: string,
+  changes: ParsedBodyOf<typeof api.updateProduct>,
+) {
+  // Any location could be adding a package of it, with the old details.
+  const locations = await locationRecords.where(work);
+  for (const locationId of locations.map(location => location.id).sort())
+    await lockAnyLocation(work, locationId);
+
+  const { unitOfMeasure } = await productRecords.get(work, id);
+  const held = await work.tx
+    .select({ id: packages.id, locationId: packages.locationId })
+    .from(packages)
+    .where(eq(packages.productId, id));
+  if (
+    held.length > 0 &&
+    (changes.unitOfMeasure ?? unitOfMeasure) !== unitOfMeasure
+  )
+    throw invalid(
+      'unitOfMeasure',
+      'cannot change once the product has packages',
+    );
+
+  await work.tx
+    .update(products)
+    .set({ id, ...changes })
+    .where(eq(products.id, id));
+  // Packages carry their product's details on the devices.
+  for (const [locationId, items] of groupBy(held, item => item.locationId))
+    await describePackages(
+      work,
+      locationId,
+      items.map(item => ({ id: item.id })),
+    );
+  return productRecords.get(work, id);
+}

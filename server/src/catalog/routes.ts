@@ -4,10 +4,15 @@ import { atLocation } from '../db/records';
 import { locations } from '../db/schema';
 import { route } from '../http/route';
 import { getPackage, listPackages } from '../ledger/readPackages';
-import { createLocation, getLocation, locationRecords } from './locations';
-import { createPackage } from './packages';
-import { createProduct, productRecords } from './products';
-import { createRoom, roomRecords } from './rooms';
+import {
+  createLocation,
+  getLocation,
+  locationRecords,
+  updateLocation,
+} from './locations';
+import { createPackage, updatePackage } from './packages';
+import { createProduct, productRecords, updateProduct } from './products';
+import { createRoom, roomRecords, updateRoom } from './rooms';
 
 export const catalogRoutes = [
   route(api.listLocations, (work, { query }) =>
@@ -19,10 +24,16 @@ export const catalogRoutes = [
   ),
   route(api.getLocation, (work, { params }) => getLocation(work, params.id)),
   route(api.createLocation, (work, { body }) => createLocation(work, body)),
+  route(api.updateLocation, (work, { params, body }) =>
+    updateLocation(work, params.id, body),
+  ),
 
   route(api.listRooms, (work, { query }) => roomRecords.page(work, query)),
   route(api.getRoom, (work, { params }) => roomRecords.get(work, params.id)),
   route(api.createRoom, (work, { body }) => createRoom(work, body)),
+  route(api.updateRoom, (work, { params, body }) =>
+    updateRoom(work, params.id, body),
+  ),
 
   route(api.listProducts, (work, { query }) =>
     productRecords.page(work, query),
@@ -31,8 +42,14 @@ export const catalogRoutes = [
     productRecords.get(work, params.id),
   ),
   route(api.createProduct, (work, { body }) => createProduct(work, body)),
+  route(api.updateProduct, (work, { params, body }) =>
+    updateProduct(work, params.id, body),
+  ),
 
   route(api.listPackages, (work, { query }) => listPackages(work, query)),
   route(api.getPackage, (work, { params }) => getPackage(work, params.id)),
   route(api.createPackage, (work, { body }) => createPackage(work, body)),
+  route(api.updatePackage, (work, { params, body }) =>
+    updatePackage(work, params.id, body),
+  ),
 ];

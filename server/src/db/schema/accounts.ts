@@ -1,4 +1,11 @@
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import type { Role } from '@dispensary/domain';
 
@@ -20,6 +27,8 @@ export const users = pgTable(
     displayName: text().notNull(),
     email: text().notNull().unique('users_email'),
     passwordHash: text(),
+    codeHash: text().unique('users_code'),
+    codeExpiresAt: time(),
     role: text().$type<Role>().notNull(),
     canApproveDiscrepancies: boolean().notNull().default(false),
     locationIds: uuid().array().notNull().default([]),
@@ -42,3 +51,24 @@ export const sessions = pgTable(
   },
   table => [index('sessions_user').on(table.userId)],
 );
+
+export const accessChanges = pgTable(
+  'access_changes',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedByDefaultAsIdentity(),
+    orgId: orgId(),
+    userId: uuid().notNull(),
+    userName: text().notNull(),
+    actorId: text().notNull(),
+    actorName: text().notNull(),
+    changes: text().array().notNull(),
+    at: time().notNull(),
+  },
+  table => [index('access_changes_user').on(table.userId)],
+);
+
+/** First-run codes: one for each server process started before set-up. */
+export const setupCodes = pgTable('setup_codes', {
+  codeHash: text().primaryKey(),
+  expiresAt: time().notNull(),
+});
