@@ -14,8 +14,13 @@ export interface Config {
   demo: boolean;
   logLevel: string;
   sessionHours: number;
+  requestsPerMinute: number;
+  /** The proxies whose X-Forwarded-For is believed, as Express spells them. */
+  trustProxy: string;
+  tls?: { cert: Buffer; key: Buffer };
 }
 
+// The built server, in dist/server, is as deep as this file.
 const fromRoot = (path: string) =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
@@ -28,4 +33,6 @@ export const defaultConfig = (): Config => ({
   demo: false,
   logLevel: 'info',
   sessionHours: 24 * 7,
+  requestsPerMinute: 12_000,
+  trustProxy: 'loopback',
 });

@@ -1,8 +1,10 @@
 import type { Logger } from 'pino';
 
 import type { Config } from './config';
-import type { Database } from './db/connect';
-import type { Live } from './sync/live';
+import { type Database, openDatabase } from './db/connect';
+import { createLog } from './log';
+import { createLive, type Live } from './sync/live';
+import { shareEvents } from './sync/shareEvents';
 
 /** What lives as long as the process. */
 export interface Services {
@@ -10,4 +12,23 @@ export interface Services {
   database: Database;
   live: Live;
   log: Logger;
+}
+
+export async function openServices(config: Config) {
+  const log = createLog(config.logLevel);
+  const database = await openDatabase(config, log);
+  const live = createLive();
+  const sharing = config.databaseUrl
+    ? await shareEvents(live, config.databaseUrl, log)
+    : undefined;
+  const services: Services = { config, database, live, log };
+
+  return {
+    services,
+    async close() {
+      await live.io.close();
+      await sharing?.close();
+      await database.close();
+    },
+  };
 }

@@ -1,11 +1,13 @@
 import { join } from 'node:path';
 
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import type { Logger } from 'pino';
 
 import type { Config } from '../config';
 import { openEmbeddedDatabase } from './embedded';
+import { migrate } from './migrate';
+import { inTransaction, postgresPool } from './postgres';
 
 export type Db = NodePgDatabase;
 
@@ -35,19 +37,33 @@ async function prepareRequestRole(pool: pg.Pool) {
   return REQUEST_ROLE;
 }
 
-function openPool({ databaseUrl, dataDir }: Config) {
+export const embeddedFolder = (dataDir: string) => join(dataDir, 'database');
+
+/** The database as it is, without migrating it. */
+export async function openPool({ databaseUrl, dataDir }: Config, log: Logger) {
+  const onError = (err: Error) =>
+    log.warn({ err }, 'The database failed between requests');
   if (!databaseUrl)
-    return openEmbeddedDatabase(dataDir && join(dataDir, 'database'));
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: 30_000,
-  });
+    return openEmbeddedDatabase(dataDir && embeddedFolder(dataDir), onError);
+  const pool = postgresPool(databaseUrl, onError);
   return { pool, close: () => pool.end() };
 }
 
-export async function openDatabase(config: Config): Promise<Database> {
-  const { pool, close } = await openPool(config);
-  const db = drizzleOn(pool);
-  await migrate(db, { migrationsFolder: config.migrationsDir });
-  return { pool, db, close, requestRole: await prepareRequestRole(pool) };
+export async function openDatabase(
+  config: Config,
+  log: Logger,
+): Promise<Database> {
+  const { pool, close } = await openPool(config, log);
+  try {
+    await inTransaction(pool, client => migrate(client, config.migrationsDir));
+    return {
+      pool,
+      db: drizzleOn(pool),
+      close,
+      requestRole: await prepareRequestRole(pool),
+    };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

@@ -1,8 +1,9 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { ErrorRequestHandler } from 'express';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { outageOf } from '../db/outage';
+import { unwrapError } from '../log';
 import { ApiError, forbidden } from './errors';
 
 const UNIQUE_VIOLATION = '23505';
@@ -18,6 +19,8 @@ const TAKEN: Record<string, [field: string, owner: string]> = {
 
 function toRefusal(error: unknown) {
   if (error instanceof ApiError) return error;
+  const outage = outageOf(error);
+  if (outage) return new ApiError(503, outage);
   if (error instanceof pg.DatabaseError) {
     if (error.code === INSUFFICIENT_PRIVILEGE) return forbidden(error.message);
     if (error.code !== UNIQUE_VIOLATION) return undefined;
@@ -45,17 +48,14 @@ function toRefusal(error: unknown) {
 export const answerError =
   (log: Logger): ErrorRequestHandler =>
   (thrown, _request, response, _next) => {
-    // Drizzle's wrapper repeats the query's parameters, which may be secret.
-    const error: unknown =
-      thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
+    const error = unwrapError(thrown);
     const refusal = toRefusal(error);
-    if (!refusal) log.error({ err: error }, 'Request failed');
-    response
-      .status(refusal?.status ?? 500)
-      .json(
-        refusal?.body ?? {
-          code: 'server_error',
-          message: 'The server could not do that. Try again',
-        },
-      );
+    if (!refusal || refusal.status === 503)
+      log.error({ err: error }, 'Request failed');
+    response.status(refusal?.status ?? 500).json(
+      refusal?.body ?? {
+        code: 'server_error',
+        message: 'The server could not do that. Try again',
+      },
+    );
   };

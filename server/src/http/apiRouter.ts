@@ -1,6 +1,4 @@
-import { promisify } from 'node:util';
-
-import express, { type Request, type Response } from 'express';
+import express, { type Request } from 'express';
 import { z } from 'zod';
 
 import { describeIssue, type Endpoint, idSchema } from '@dispensary/domain';
@@ -9,11 +7,9 @@ import { requireAccess } from '../auth/actor';
 import { authenticate } from '../auth/sessions';
 import type { Services } from '../services';
 import { ApiError, notFound } from './errors';
+import { createRateLimits } from './rateLimits';
+import { readBody } from './readBody';
 import type { FileAnswer, Route } from './route';
-
-const anyType = () => true;
-const readJson = promisify(express.json({ limit: '16mb', type: anyType }));
-const readFile = promisify(express.raw({ limit: '100mb', type: anyType }));
 
 function parse(schema: z.ZodType | undefined, value: unknown) {
   const result = schema?.safeParse(value);
@@ -42,24 +38,11 @@ async function authorize(
   return actor;
 }
 
-async function readBody(
-  { body }: Endpoint,
-  request: Request,
-  response: Response,
-) {
-  if (!body) return undefined;
-  if (body === 'file') {
-    await readFile(request, response);
-    return request.body ?? Buffer.alloc(0);
-  }
-  await readJson(request, response);
-  return parse(body, request.body ?? {});
-}
-
 const paramsSchema = z.record(z.string(), idSchema);
 
 export function apiRouter(services: Services, routes: Route[]) {
   const router = express.Router();
+  const limits = createRateLimits(services.config);
   // Fixed paths go first, so that ":id" does not swallow a word.
   const paramCount = ({ endpoint }: Route) => endpoint.path.split(':').length;
 
@@ -72,18 +55,14 @@ export function apiRouter(services: Services, routes: Route[]) {
     router[method](endpoint.path, async (request, response) => {
       // The body is read only for a caller who may use the route.
       const actor = await authorize(services, endpoint, request);
+      await limits.countRequest(actor, request);
       const params = paramsSchema.safeParse({ ...request.params }).data;
       if (!params) throw notFound('Record');
       const query = parse(endpoint.query, request.query);
-      const body: unknown = await readBody(endpoint, request, response);
-      const answer = await handle({
-        services,
-        actor,
-        request,
-        params,
-        query,
-        body,
-      });
+      const sent = await readBody(endpoint, request, response);
+      const body = endpoint.body === 'file' ? sent : parse(endpoint.body, sent);
+      const call = { services, actor, request, params, query, body };
+      const answer = await limits.guardPassword(call, () => handle(call));
 
       if (endpoint.response === 'file') {
         const { filename, bytes } = answer as FileAnswer;

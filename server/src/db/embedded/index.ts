@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 
 import pg from 'pg';
 
+import { surviveErrors } from '../postgres';
 import { lockDirectory } from './lock';
 import { EngineSocket } from './socket';
 import { engineThread } from './thread';
@@ -38,9 +39,7 @@ export async function openEmbeddedDatabase(
     // Asking the pool from inside a transaction fails instead of hanging.
     connectionTimeoutMillis: 30_000,
   });
-  pool.on('error', onBackgroundError);
-  // A client that is checked out reports a crash through its query.
-  pool.on('connect', client => client.on('error', () => {}));
+  surviveErrors(pool, onBackgroundError);
 
   const upkeep = setInterval(
     () => maintain(pool).catch(onBackgroundError),

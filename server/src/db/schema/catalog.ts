@@ -27,6 +27,8 @@ export const locations = pgTable(
     countEveryDays: integer().notNull().default(30),
     /** Raised, and so locked, by every transaction that writes to the location. */
     version: version().default(0),
+    /** A device that synced before this version may hold records that a restore undid. */
+    restoredAtVersion: version().default(0),
   },
   table => [
     uniqueIndex('locations_name').on(table.orgId, sql`lower(${table.name})`),

@@ -5,6 +5,7 @@ export * from './catalog';
 export * from './feeds';
 export * from './imports';
 export * from './ledger';
+export * from './live';
 export * from './moves';
 export * from './regulator';
 export * from './transfers';
