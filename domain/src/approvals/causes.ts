@@ -4,7 +4,6 @@ import type { Package } from '../catalog/records';
 import { idSchema } from '../fields';
 import type { LedgerEntry } from '../ledger/records';
 import {
-  addQuantity,
   formatDelta,
   formatQuantity,
   subtractQuantity,
