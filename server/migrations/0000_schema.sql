@@ -136,12 +136,23 @@ CREATE TABLE "audits" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid DEFAULT current_setting('app.org_id')::uuid NOT NULL,
 	"location_id" uuid NOT NULL,
+	"kind" text NOT NULL,
 	"room_id" uuid,
+	"category" text,
+	"package_ids" uuid[],
+	"blind" boolean NOT NULL,
+	"follows_audit_id" uuid,
 	"created_by" text NOT NULL,
 	"created_by_name" text NOT NULL,
 	"status" text NOT NULL,
 	"started_at" timestamp(3) with time zone NOT NULL,
 	"finished_at" timestamp(3) with time zone,
+	"finished_by" text,
+	"finished_by_name" text,
+	"note" text NOT NULL,
+	"counted_packages" integer,
+	"total_packages" integer,
+	"differing_packages" integer,
 	"version" bigint NOT NULL
 );
 --> statement-breakpoint
@@ -149,10 +160,23 @@ CREATE TABLE "count_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid DEFAULT current_setting('app.org_id')::uuid NOT NULL,
 	"audit_id" uuid NOT NULL,
+	"kind" text NOT NULL,
 	"code" text NOT NULL,
+	"package_id" uuid,
+	"product_id" uuid,
 	"quantity" numeric(14, 2),
+	"tare" numeric(14, 2),
+	"unit_id" text,
+	"room_id" uuid,
+	"target_ids" uuid[],
+	"as_of" timestamp(3) with time zone,
+	"reason" text,
+	"note" text,
+	"counted_by" text NOT NULL,
+	"counted_by_name" text NOT NULL,
 	"counted_at" timestamp(3) with time zone NOT NULL,
-	"version" bigint NOT NULL
+	"version" bigint NOT NULL,
+	"position" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "locations" (

@@ -1,3 +1,4 @@
+import { isOutdatedCount } from '../approvals/submittedCount';
 import type { Package } from '../catalog/records';
 import { subtractQuantity, sumQuantities } from '../quantity';
 import { isCount } from './entries';
@@ -40,6 +41,7 @@ function blankLine(id: string, auditId: string, entries: Entries): AuditLine {
     parts: [],
     bySku: false,
     missing: false,
+    outdated: false,
     foundInRoomId: null,
     owedRoomIds: [],
     editedAfterFinish: false,
@@ -139,6 +141,7 @@ export function packageLine(
   else if (count.question) line.state = count.question;
   else {
     line.missing = found.length === 0;
+    line.outdated = isOutdatedCount(count.countedAt, pkg.lastCountedAt);
     line.delta = subtractQuantity(count.countedQty, pkg.quantity);
     line.state = line.delta === 0 ? 'matches' : 'differs';
   }
@@ -176,7 +179,11 @@ export function productLine(
 }
 
 /** C4: a package's line, once its product line has matched. */
-export function verifiedBySku(line: AuditLine, product: AuditLine): AuditLine {
+export function verifiedBySku(
+  line: AuditLine,
+  pkg: Package | undefined,
+  product: AuditLine,
+): AuditLine {
   const carried = product.carried.filter(
     ({ packageId }) => packageId === line.packageId,
   );
@@ -184,6 +191,9 @@ export function verifiedBySku(line: AuditLine, product: AuditLine): AuditLine {
     ...line,
     state: 'matches',
     bySku: true,
+    outdated:
+      product.countedAt !== null &&
+      isOutdatedCount(product.countedAt, pkg?.lastCountedAt),
     rawQty: subtractQuantity(
       line.expectedQty,
       sumQuantities(carried.map(({ change }) => change)),

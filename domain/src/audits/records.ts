@@ -180,6 +180,8 @@ export const auditLineSchema = z.object({
   /** Verified through its product line, not by its own tag. */
   bySku: z.boolean(),
   missing: z.boolean(),
+  /** A2: a later count of the package was submitted first. */
+  outdated: z.boolean(),
   /** C8: where it was found, if the book has it somewhere else. */
   foundInRoomId: idSchema.nullable(),
   /** C9: the rooms still to count. */

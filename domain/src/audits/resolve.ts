@@ -23,24 +23,11 @@ export function resolveCount(
   stock: StockIndex,
   covers: (pkg: Package) => boolean,
 ): ResolvedCount {
-  const { kind } = count;
-  if (kind && !needsMatching(count)) return { ...count, kind };
-  const match = matchCode(count.code, stock);
-  const named = count.packageId ? stock.get(count.packageId) : undefined;
-  const scan = draftOfScan(
-    named ? { ...match, packages: [named] } : match,
-    covers,
-  );
-  const line = needsMatching(count) ? scan : count;
-  const isTotal = kind ? kind === 'total' : count.quantity != null;
-  return {
-    ...count,
-    kind: isTotal ? 'total' : kind === 'extra' ? kind : scan.kind,
-    code: match.code,
-    packageId: line.packageId,
-    productId: line.productId,
-    unitId: isTotal ? null : scan.unitId,
-  };
+  const kind = count.kind ?? (count.quantity == null ? 'seen' : 'total');
+  if (!needsMatching(count)) return { ...count, kind };
+  const scan = draftOfScan(matchCode(count.code, stock), covers);
+  if (kind === 'total') return { ...count, ...scan, kind, unitId: null };
+  return { ...count, ...scan, kind: kind === 'extra' ? kind : scan.kind };
 }
 
 const REQUIRED_FIELDS: Partial<Record<EntryKind, (keyof NewCount)[]>> = {
@@ -77,6 +64,12 @@ export function countProblem(count: ResolvedCount, pkg: Package | undefined) {
   }
   if (count.packageId && count.productId)
     return problem('productId', 'cannot be given with a packageId');
+  if (!pkg && (count.packageId || count.productId)) {
+    return problem(
+      count.packageId ? 'packageId' : 'productId',
+      'is not stocked at this location',
+    );
+  }
   if (count.quantity == null) return undefined;
   if (count.kind !== 'total')
     return problem('quantity', 'belongs only on a total');

@@ -22,7 +22,7 @@ const movementsAfter = (time: string, changes: readonly StockChange[]) =>
 const carry = (quantity: number, movements: StockChange[]) =>
   movements.reduce((sum, { change }) => addQuantity(sum, change), quantity);
 
-const latestOf = (parts: CountPart[]) =>
+export const latestOf = (parts: CountPart[]) =>
   parts.reduce((latest, part) =>
     part.lastAt >= latest.lastAt ? part : latest,
   );

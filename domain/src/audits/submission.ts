@@ -1,11 +1,14 @@
-import { indexBy } from '../collections';
+import { indexBy, unique } from '../collections';
+import { SYSTEM } from '../fields';
+import { hasAccess, type Permissions } from '../permissions';
 import { countOf } from '../wording';
 import { othersStillCounting } from './counters';
 import { entryDrafts } from './drafts';
 import { isCounted, isOutstanding, isQuestioned } from './lines';
-import type { AuditLine } from './records';
+import type { Audit, AuditLine } from './records';
 import type { Submission } from './requests';
 import { roomsHolding } from './scope';
+import { latestOf } from './shelfCount';
 import type { Tally } from './tally';
 
 /**
@@ -34,6 +37,15 @@ export const draftsForOutstanding = (
         : entryDrafts.skip(line, tally),
     );
 
+export type CountedLine = AuditLine & {
+  rawQty: number;
+  countedQty: number;
+  countedAt: string;
+};
+
+const isCountedPackage = (line: AuditLine): line is CountedLine =>
+  line.packageId !== null && isCounted(line);
+
 export interface Owed {
   code: 'question_owed' | 'choice_owed' | 'reason_owed' | 'still_counting';
   message: string;
@@ -57,7 +69,7 @@ export function prepareSubmission(
   userId: string,
 ) {
   const reasons = indexBy(submission.reasons, ({ packageId }) => packageId);
-  const counted = tally.lines.filter(isCounted).map(line => {
+  const counted = tally.lines.filter(isCountedPackage).map(line => {
     const given = reasons.get(line.id);
     return given
       ? { ...line, reason: given.reason, note: given.note ?? line.note }
@@ -104,3 +116,38 @@ export function prepareSubmission(
 
 export const describeStillCounting = (counters: { name: string }[]) =>
   `${counters.map(({ name }) => name).join(', ')} ${counters.length === 1 ? 'has' : 'have'} not finished counting`;
+
+/** A counted line as approval needs it. Whoever counted last answers for it. */
+export function submittedCountOf(line: CountedLine, tally: Tally) {
+  const latest = latestOf(line.parts);
+  const counter = latest.counters.at(-1);
+  const everyone = line.parts.flatMap(part =>
+    part.counters.map(({ id }) => id),
+  );
+  return {
+    auditId: line.auditId,
+    auditLineId: line.id,
+    packageId: line.id,
+    expectedQty: line.expectedQty,
+    rawQty: line.rawQty,
+    countedQty: line.countedQty,
+    countedAt: line.countedAt,
+    countedBy: counter?.id ?? SYSTEM,
+    countedByName: counter?.name ?? SYSTEM,
+    alsoCountedBy: unique(everyone.filter(id => id !== counter?.id)),
+    missing: line.missing,
+    foundInRoomId: line.foundInRoomId,
+    reason: line.reason,
+    note: line.note,
+    roomId: tally.packageOf(line)?.roomId ?? null,
+  };
+}
+
+export const mayAbandon = (audit: Audit, user: Permissions & { id: string }) =>
+  audit.createdBy === user.id || hasAccess(user, 'manager');
+
+/** What a package remembers of a submitted count, unless it has had a later one. */
+export const afterCount = (pkg: Package, line: CountedLine) => ({
+  lastCountedAt: line.outdated ? pkg.lastCountedAt : line.countedAt,
+  tare: line.outdated ? pkg.tare : (latestOf(line.parts).tare ?? pkg.tare),
+});

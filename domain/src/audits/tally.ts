@@ -41,6 +41,7 @@ export class Tally {
   readonly audit: Audit;
   readonly stock: StockIndex;
   readonly entries: readonly CountEntry[];
+  readonly changes: readonly StockChange[];
   readonly counters: Counter[];
   /** One for each package in scope, counted or not, and for everything else scanned. */
   readonly lines: AuditLine[];
@@ -64,6 +65,7 @@ export class Tally {
     this.audit = audit;
     this.stock = stock;
     this.entries = entries;
+    this.changes = changes;
     this.covers = scopeFilter(audit);
     this.counters = countersOf(entries);
     this.standing = standingEntries(entries);
@@ -177,7 +179,10 @@ export class Tally {
     this.otherLines.set(id, line);
     if (line.state !== 'matches') return;
     for (const tagLine of tagLines.filter(isOutstanding)) {
-      this.otherLines.set(tagLine.id, verifiedBySku(tagLine, line));
+      this.otherLines.set(
+        tagLine.id,
+        verifiedBySku(tagLine, this.packageOf(tagLine), line),
+      );
     }
   }
 }

@@ -39,3 +39,24 @@ function digitsOfGtin(code: string) {
 
 /** C6: the 14 digits shared by the UPC, EAN and GS1 forms of one product number. */
 export const gtinOf = (code: string) => digitsOfGtin(code)?.padStart(14, '0');
+
+/** Ways that a product's SKU or barcode may be stored and still match this code. */
+export function spellingsOfProductCode(code: string) {
+  const gtin = gtinOf(code);
+  if (!gtin) return [code.toUpperCase()];
+  const upcA = gtin.slice(2);
+  const asUpcE = [
+    upcA.slice(0, 3) + upcA.slice(8, 11) + upcA.charAt(3),
+    `${upcA.slice(0, 4)}${upcA.slice(9, 11)}3`,
+    `${upcA.slice(0, 5)}${upcA.charAt(10)}4`,
+    upcA.slice(0, 6) + upcA.charAt(10),
+  ].map(digits => digits + upcA.charAt(11));
+  const unpadded = [8, 11, 12, 13, 14].map(length => gtin.slice(-length));
+  return [
+    code.toUpperCase(),
+    ...unpadded,
+    ...asUpcE,
+    `01${gtin}`,
+    `(01)${gtin}`,
+  ].filter(spelling => gtinOf(spelling) === gtin);
+}

@@ -1,0 +1,60 @@
+import { eq, sql } from 'drizzle-orm';
+
+import { type Audit, auditSchema, countEntrySchema } from '@dispensary/domain';
+
+import { prepared } from '../db/prepared';
+import { found, locationRecordsOf, recordsOf } from '../db/records';
+import { audits, countEntries } from '../db/schema';
+import type { Work } from '../work';
+
+export const auditRecords = locationRecordsOf(audits, auditSchema, 'Audit');
+export const countRecords = recordsOf(countEntries, countEntrySchema, 'Count');
+
+export const readEntries = (work: Work, auditId: string) =>
+  countRecords.where(work, eq(countEntries.auditId, auditId));
+
+const auditById = prepared(db =>
+  db
+    .select(auditRecords.columns)
+    .from(audits)
+    .where(eq(audits.id, sql.placeholder('id')))
+    .prepare('audit_by_id'),
+);
+
+/** Locks the audit's location, and reads the audit as it is under that lock. */
+export async function lockAudit(work: Work, id: string): Promise<Audit> {
+  const read = async () =>
+    found(await auditById(work.tx).execute({ id }), 'Audit');
+  await work.lock((await read()).locationId);
+  return read();
+}
+
+export async function insertAudit(work: Work, fields: Audit) {
+  const audit = { ...fields, version: await work.lock(fields.locationId) };
+  await work.tx.insert(audits).values(audit);
+  work.publish(audit.locationId, { audits: [audit] });
+  return audit;
+}
+
+export async function updateAudit(
+  work: Work,
+  audit: Audit,
+  changes: Partial<Audit>,
+) {
+  const version = await work.lock(audit.locationId);
+  await work.tx
+    .update(audits)
+    .set({ ...changes, version })
+    .where(eq(audits.id, audit.id));
+  const changed = { ...audit, ...changes, version };
+  work.publish(audit.locationId, { audits: [changed] });
+  return changed;
+}
+
+export const closeAudit = (work: Work, audit: Audit, outcome: Partial<Audit>) =>
+  updateAudit(work, audit, {
+    ...outcome,
+    finishedAt: work.now,
+    finishedBy: work.actor.id,
+    finishedByName: work.actor.displayName,
+  });

@@ -1,0 +1,68 @@
+import { hash } from 'node:crypto';
+
+import {
+  type api,
+  type Audit,
+  hidesExpected,
+  type ListedLine,
+  type ParsedQueryOf,
+} from '@dispensary/domain';
+
+import { badCursor } from '../db/records';
+import type { Work } from '../work';
+import { readClosedLines } from './closedLines';
+import { readTally } from './readTally';
+
+async function readLines(work: Work, audit: Audit) {
+  if (audit.finishedAt) return readClosedLines(work, audit, audit.finishedAt);
+  const tally = await readTally(work, audit);
+  return { tally, lines: tally.lines };
+}
+
+const BLINDED = { expectedQty: null, delta: null, state: null };
+
+/** Every line of an audit, as far as the actor may see it. */
+export async function readAuditLines(
+  work: Work,
+  audit: Audit,
+): Promise<ListedLine[]> {
+  const { tally, lines } = await readLines(work, audit);
+  const isBlinded = hidesExpected(audit, tally.counters, work.actor.id);
+  // A line verified by SKU would give away its expected quantity.
+  return lines
+    .filter(line => !(isBlinded && line.bySku))
+    .map(line => {
+      const pkg = tally.packageOf(line);
+      return {
+        ...line,
+        ...(isBlinded && BLINDED),
+        tag: (line.packageId && pkg?.tag) ?? null,
+        productName: pkg?.productName ?? null,
+        unitOfMeasure: pkg?.unitOfMeasure ?? null,
+      };
+    });
+}
+
+/** Lines are paged in the order of this key, which fits a cursor whatever was scanned. */
+const pageKey = ({ id, unmatched }: ListedLine) =>
+  unmatched ? `z${hash('sha1', id)}` : id;
+
+export async function listAuditLines(
+  work: Work,
+  audit: Audit,
+  { include, limit, cursor = '' }: ParsedQueryOf<typeof api.listAuditLines>,
+) {
+  if (!/^([\da-f-]{36}|z[\da-f]{40})?$/.test(cursor)) throw badCursor();
+  const remaining = (await readAuditLines(work, audit))
+    .map(line => ({ line, key: pageKey(line) }))
+    .filter(
+      ({ line, key }) =>
+        key > cursor && (include || line.lastEntryAt || line.countedAt),
+    )
+    .sort((a, b) => (a.key < b.key ? -1 : 1));
+  const page = remaining.slice(0, limit);
+  return {
+    items: page.map(({ line }) => line),
+    nextCursor: (remaining.length > limit && page.at(-1)?.key) || null,
+  };
+}
