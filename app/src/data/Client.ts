@@ -86,9 +86,14 @@ export class Client {
     void this.device.store.flush();
   };
 
-  readonly setServerUrl = (serverUrl: string) => {
-    this.device.store.dispatch(serverChosen(serverUrl));
-    return this.device.reachability.check();
+  /** Keeps the address only if one of our servers answers there. */
+  readonly setServerUrl = async (serverUrl: string) => {
+    const { store, reachability } = this.device;
+    if (!(await reachability.probe(serverUrl))) {
+      throw new Error(`No Dispensary Inventory server answers at ${serverUrl}`);
+    }
+    store.dispatch(serverChosen(serverUrl));
+    await reachability.check();
   };
 
   hearOtherTab({ event, userId }: TabMessage) {

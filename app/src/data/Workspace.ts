@@ -1,5 +1,6 @@
 import { type ChangeKind, type Changes, groupBy } from '@dispensary/domain';
 
+import { locationSynced } from '@/features/session/deviceSlice';
 import { answersOutdated } from '@/features/sync/slice';
 
 import type { DeviceCopy } from './copy/DeviceCopy';
@@ -20,7 +21,8 @@ export interface WorkspaceStatus {
   /** Whether the location has ever been downloaded to this device. */
   downloaded: boolean;
   live: boolean;
-  syncedAt?: string;
+  /** Whether it has caught up with the server since it was opened. */
+  caughtUp?: boolean;
   error?: ApiFailure;
 }
 
@@ -85,12 +87,15 @@ export class Workspace {
 
   readonly sync = async (): Promise<Result<void>> => {
     const result = await toResult(this.copy.catchUp());
-    const syncedAt = this.device.clock.now();
-    this.update(
-      result.error
-        ? { error: result.error }
-        : { error: undefined, downloaded: true, syncedAt },
-    );
+    if (result.error) {
+      this.update({ error: result.error });
+    } else {
+      const { store, clock } = this.device;
+      store.dispatch(
+        locationSynced({ locationId: this.copy.locationId, at: clock.now() }),
+      );
+      this.update({ error: undefined, downloaded: true, caughtUp: true });
+    }
     return result;
   };
 

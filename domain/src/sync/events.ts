@@ -18,13 +18,14 @@ export const CHANGE_KINDS = Object.keys(CHANGE_EVENTS) as ChangeKind[];
 export interface LocationAdvanced {
   locationId: string;
   version: number;
-  /** False when there were too many records to send: fetch them from /sync. */
-  complete: boolean;
+  /** How many records changed. Whoever has received fewer fetches them from /sync. */
+  records: number;
 }
 
 export type ServerEvents = {
   [Kind in ChangeKind as (typeof CHANGE_EVENTS)[Kind]]: (
     record: Changes[Kind][number],
+    locationVersion: number,
   ) => void;
 } & {
   'location.advanced': (advance: LocationAdvanced) => void;

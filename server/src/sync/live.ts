@@ -50,10 +50,11 @@ export function createLive() {
     announce(locationId: string, version: number, changes: Partial<Changes>[]) {
       const channel = io.to(channels.location(locationId));
       const events = eventsOf(changes);
-      const complete = events.length <= MAX_EVENTS;
-      if (complete)
-        for (const { name, record } of events) channel.emit(name, record);
-      channel.emit('location.advanced', { locationId, version, complete });
+      const records = events.length;
+      if (records <= MAX_EVENTS)
+        for (const { name, record } of events)
+          channel.emit(name, record, version);
+      channel.emit('location.advanced', { locationId, version, records });
     },
     organizationChanged(orgId: string) {
       io.to(channels.organization(orgId)).emit('account.updated');

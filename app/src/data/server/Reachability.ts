@@ -8,6 +8,7 @@ import { backoffMs, Timer } from '../Platform';
 import { Signal } from '../Signal';
 import { coalesced } from '../tasks';
 import { toResult } from './ApiFailure';
+import { createCall } from './http';
 import { refineOffset } from './ServerClock';
 
 const HEARTBEAT_MS = 15_000;
@@ -27,7 +28,7 @@ export class Reachability {
 
   readonly check = coalesced(async () => {
     if (this.stopped || !this.device.serverUrl) return;
-    const online = await this.probe();
+    const online = await this.probe(this.device.serverUrl);
     if (this.stopped) return;
 
     const { store, log } = this.device;
@@ -54,11 +55,16 @@ export class Reachability {
     this.timer.clear();
   }
 
-  private async probe() {
+  /** Asks whether our server is at the address, and reads its clock. */
+  async probe(serverUrl: string) {
     const { platform, store } = this.device;
     const sentAt = platform.now();
     const { data } = await toResult(
-      this.device.connect()(api.health, {}, { timeout: PROBE_TIMEOUT_MS }),
+      createCall({ serverUrl }, platform.httpAdapter)(
+        api.health,
+        {},
+        { timeout: PROBE_TIMEOUT_MS },
+      ),
     );
     if (
       !data ||

@@ -18,7 +18,7 @@ export interface ChannelListener {
   /** The server closed or refused the channel, or says that the account changed. */
   accessChanged(): void;
   record(kind: ChangeKind, record: ChangedRecord, version: number): void;
-  advanced(advance: LocationAdvanced & { records?: number }): void;
+  advanced(advance: LocationAdvanced): void;
 }
 
 export interface Channel {

@@ -8,6 +8,8 @@ export interface DeviceState {
   /** The server's clock less this device's. */
   clockOffsetMs: number;
   lastUserId: string | null;
+  /** When each location was last known to be current, to the minute. */
+  syncedAt: Record<string, string>;
   /** Each user's notification toggle, by id. */
   notify: Record<string, boolean>;
 }
@@ -16,6 +18,7 @@ const initialState: DeviceState = {
   serverUrl: '',
   clockOffsetMs: 0,
   lastUserId: null,
+  syncedAt: {},
   notify: {},
 };
 
@@ -28,6 +31,12 @@ export const deviceSlice = createSlice({
     },
     clockMeasured(state, { payload }: PayloadAction<number>) {
       state.clockOffsetMs = payload;
+    },
+    locationSynced(
+      state,
+      { payload }: PayloadAction<{ locationId: string; at: string }>,
+    ) {
+      state.syncedAt[payload.locationId] = `${payload.at.slice(0, 16)}Z`;
     },
     notificationsToggled(
       state,
@@ -42,5 +51,9 @@ export const deviceSlice = createSlice({
     }),
 });
 
-export const { clockMeasured, notificationsToggled, serverChosen } =
-  deviceSlice.actions;
+export const {
+  clockMeasured,
+  locationSynced,
+  notificationsToggled,
+  serverChosen,
+} = deviceSlice.actions;

@@ -1,5 +1,8 @@
 import type { Screens } from '@/navigation';
 
+import { LogScreen } from './screens/LogScreen';
+import { SyncStatusScreen } from './screens/SyncStatusScreen';
+
 declare module '@/navigation/types' {
   interface RouteParams {
     SyncStatus: undefined;
@@ -7,4 +10,7 @@ declare module '@/navigation/types' {
   }
 }
 
-export const screens: Screens = {};
+export const screens: Screens = {
+  SyncStatus: { component: SyncStatusScreen, path: 'sync' },
+  Log: { component: LogScreen, path: 'log', tab: 'Settings' },
+};

@@ -1,0 +1,38 @@
+import { KitProvider, ScreenChromeContext } from '@/components';
+import { useSessionKey, useSessionStage } from '@/data';
+import { DataProvider, WorkspaceGate } from '@/features/session';
+import { OfflineBanner, SyncEffects, SyncStatusButton } from '@/features/sync';
+import { Navigation } from '@/navigation/Navigation';
+
+const chromeByStage = {
+  signedOut: {},
+  signedIn: { banner: <OfflineBanner /> },
+  inLocation: {
+    banner: <OfflineBanner />,
+    headerAccessory: <SyncStatusButton />,
+  },
+};
+
+/** Mounted afresh for each user and location, so that nothing of the last remains. */
+function SessionScreens() {
+  const stage = useSessionStage();
+  return (
+    <KitProvider key={useSessionKey()}>
+      <ScreenChromeContext value={chromeByStage[stage]}>
+        <Navigation stage={stage}>
+          {stage === 'inLocation' && <SyncEffects />}
+        </Navigation>
+      </ScreenChromeContext>
+    </KitProvider>
+  );
+}
+
+export function App() {
+  return (
+    <DataProvider>
+      <WorkspaceGate>
+        <SessionScreens />
+      </WorkspaceGate>
+    </DataProvider>
+  );
+}

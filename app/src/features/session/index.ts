@@ -1,0 +1,3 @@
+export { DataProvider } from './components/DataProvider';
+export { WorkspaceGate } from './components/WorkspaceGate';
+export { useSignOut } from './useSignOut';
