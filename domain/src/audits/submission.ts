@@ -1,3 +1,4 @@
+import type { Package } from '../catalog/records';
 import { indexBy, unique } from '../collections';
 import { SYSTEM } from '../fields';
 import { hasAccess, type Permissions } from '../permissions';
