@@ -2,6 +2,8 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vite';
 
+import { offlinePlugin } from './offlinePlugin.mts';
+
 const plainExtensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
 const extensions = [
   ...plainExtensions.map(extension => `.web${extension}`),
@@ -10,6 +12,7 @@ const extensions = [
 const server = `http://127.0.0.1:${process.env.PORT ?? 3000}`;
 
 export default defineConfig(({ mode }) => ({
+  plugins: [offlinePlugin()],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: {
     extensions,

@@ -14,6 +14,10 @@ export const syncApi = {
     query: locationQuerySchema.extend({
       since: z.coerce.number<number>().int().min(0).default(0),
     }),
-    response: changesSchema.extend({ version: z.number() }),
+    response: changesSchema.extend({
+      /** 0 when these are all the records, to replace what the caller holds: also after a restore. */
+      since: z.number(),
+      version: z.number(),
+    }),
   }),
 };

@@ -56,11 +56,7 @@ const logRequests =
   };
 
 const apiHeaders: RequestHandler = (_request, response, next) => {
-  // Devices correct their clocks by this header (C1).
-  response.set({
-    'X-Server-Time': String(Date.now()),
-    'Cache-Control': 'no-store',
-  });
+  response.set('Cache-Control', 'no-store');
   next();
 };
 

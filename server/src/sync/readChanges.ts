@@ -2,6 +2,7 @@ import { and, eq, gt, inArray } from 'drizzle-orm';
 
 import {
   auditSchema,
+  type Changes,
   countEntrySchema,
   discrepancySchema,
 } from '@dispensary/domain';
@@ -29,28 +30,18 @@ const discrepancyRecords = locationRecordsOf(
   'Discrepancy',
 );
 
-/** Needs one snapshot, so that the records are exactly those up to the version. */
-export async function readChanges(
+async function recordsChangedSince(
   work: Work,
   locationId: string,
   since: number,
-) {
-  work.requireLocation(locationId);
+): Promise<Changes> {
   const { tx } = work;
-  const { version } = found(
-    await tx
-      .select({ version: locations.version })
-      .from(locations)
-      .where(eq(locations.id, locationId)),
-    'Location',
-  );
   const openAudits = tx
     .select({ id: audits.id })
     .from(audits)
     .where(and(eq(audits.locationId, locationId), eq(audits.status, 'open')));
 
   return {
-    version,
     rooms: await roomRecords.changedSince(work, locationId, since),
     packages: await readPackages(
       work,
@@ -87,4 +78,42 @@ export async function readChanges(
         ? []
         : await roomMoveRecords.changedSince(work, locationId, since),
   };
+}
+
+const NO_CHANGES: Changes = {
+  rooms: [],
+  packages: [],
+  departures: [],
+  audits: [],
+  counts: [],
+  discrepancies: [],
+  transfers: [],
+  roomMoves: [],
+};
+
+/** Needs one snapshot, so that the records are exactly those up to the version. */
+export async function readChanges(
+  work: Work,
+  locationId: string,
+  heldVersion: number,
+) {
+  work.requireLocation(locationId);
+  const { version, restoredAtVersion } = found(
+    await work.tx
+      .select({
+        version: locations.version,
+        restoredAtVersion: locations.restoredAtVersion,
+      })
+      .from(locations)
+      .where(eq(locations.id, locationId)),
+    'Location',
+  );
+  // A device from before a restore may hold records that no longer exist.
+  const since =
+    heldVersion < restoredAtVersion || heldVersion > version ? 0 : heldVersion;
+  const changes =
+    since > 0 && since === version
+      ? NO_CHANGES
+      : await recordsChangedSince(work, locationId, since);
+  return { since, version, ...changes };
 }

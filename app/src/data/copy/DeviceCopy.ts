@@ -52,10 +52,22 @@ export class DeviceCopy {
   /** Fetches exactly what was missed, and resolves once that is saved. */
   readonly catchUp = coalesced(async () => {
     await this.load();
-    const from = this.version ?? 0;
-    const { version: to, ...changes } = await this.fetchSince(from);
-    if (to < from) await this.startOver();
-    else if (to > (this.version ?? -1)) this.apply({ from, to, changes });
+    const query = { locationId: this.locationId, since: this.version ?? 0 };
+    const {
+      since: from,
+      version: to,
+      ...changes
+    } = await this.call(api.getChanges, { query });
+    const isReplacement = from < query.since;
+    if (isReplacement) {
+      this.logger.warning(
+        'The server was restored, so its stock replaces ours',
+      );
+      await this.file.erase();
+    }
+    if (this.closed) throw new Error('The location was closed');
+    if (isReplacement) clearTables(this.tables);
+    if (isReplacement || !this.has(to)) this.apply({ from, to, changes });
     await this.saved;
   });
 
@@ -73,23 +85,6 @@ export class DeviceCopy {
   close() {
     this.closed = true;
     return this.saved;
-  }
-
-  private async fetchSince(since: number) {
-    const query = { locationId: this.locationId, since };
-    const answer = await this.call(api.getChanges, { query });
-    if (this.closed) throw new Error('The location was closed');
-    return answer;
-  }
-
-  private async startOver() {
-    this.logger.warning(
-      'The server was restored; downloading everything again',
-    );
-    const { version: to, ...changes } = await this.fetchSince(0);
-    await this.file.erase();
-    clearTables(this.tables);
-    this.apply({ from: 0, to, changes });
   }
 
   private apply(segment: Segment) {

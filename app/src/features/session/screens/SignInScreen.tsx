@@ -12,7 +12,7 @@ import {
   SubmitButton,
   TextField,
 } from '@/components';
-import { useSessionActions } from '@/data';
+import { useApiQuery, useSessionActions } from '@/data';
 import { host } from '@/modules/host';
 import { navigate } from '@/navigation';
 import { useAppSelector } from '@/redux/useAppSelector';
@@ -22,9 +22,17 @@ export function SignInScreen() {
   const expiredEmail = useAppSelector(state => state.session.expiredEmail);
   const serverUrl = useAppSelector(state => state.device.serverUrl);
   const hasServer = Boolean(host.origin ?? serverUrl);
+  const health = useApiQuery(api.health, {}, { skip: !hasServer }).data;
 
   return (
     <Screen title="Sign in" subtitle="Dispensary Inventory">
+      {health?.needsSetup && (
+        <Banner
+          title="This server is new"
+          message="Create its first admin with the code that it printed."
+          action={{ label: 'Set up', onPress: () => navigate('FirstRun') }}
+        />
+      )}
       {expiredEmail && (
         <Banner
           tone="warning"
@@ -66,10 +74,6 @@ export function SignInScreen() {
             <Row
               label="Use a one-time code"
               onPress={() => navigate('RedeemCode')}
-            />
-            <Row
-              label="Set up a new server"
-              onPress={() => navigate('FirstRun')}
             />
           </Group>
         </>
