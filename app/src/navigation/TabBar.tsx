@@ -4,6 +4,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 
 import { Icon, type IconName, Sheet, Text, Touchable } from '@/components';
+import { LookUp } from '@/features/stock/components/LookUp';
 import { radius, size, space, tint, useColors, useIsDesk } from '@/theme';
 
 import { navigate, tabRoute } from './actions';
@@ -87,7 +88,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         )}
       </Touchable>
       <Sheet title="Look up" open={isLookingUp} onClose={closeLookUp}>
-        {null}
+        <LookUp onClose={closeLookUp} />
       </Sheet>
     </View>
   );

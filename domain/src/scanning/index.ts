@@ -1,3 +1,6 @@
 export * from './cameraGate';
 export * from './keystrokes';
+export * from './lineInHand';
+export * from './sameUnit';
 export * from './search';
+export * from './typedCount';

@@ -29,6 +29,8 @@ export interface RowProps extends Partial<RowIconProps> {
   dimmed?: boolean;
   /** Shown in the pane beside the list. */
   selected?: boolean;
+  /** Turn off where pressing does not open another screen. */
+  chevron?: boolean;
   /** Makes the row a checkbox. */
   checked?: boolean;
   disabled?: boolean;
@@ -54,6 +56,7 @@ function RowContent({
   checked,
   onPress,
   trailing,
+  chevron = true,
 }: RowProps) {
   const tone = dimmed ? 'secondary' : kind && kindTones[kind];
   return (
@@ -104,6 +107,7 @@ function RowContent({
         />
       ) : (
         onPress &&
+        chevron &&
         !kind &&
         !trailing && (
           <View style={styles.chevron}>

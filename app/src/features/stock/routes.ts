@@ -1,5 +1,8 @@
 import type { Screens } from '@/navigation';
 
+import { PackageScreen } from './screens/PackageScreen';
+import { StockScreen } from './screens/StockScreen';
+
 declare module '@/navigation/types' {
   interface RouteParams {
     Stock: undefined;
@@ -7,4 +10,7 @@ declare module '@/navigation/types' {
   }
 }
 
-export const screens: Screens = {};
+export const screens: Screens = {
+  Stock: { component: StockScreen, path: 'stock' },
+  Package: { component: PackageScreen, path: 'stock/:packageId', tab: 'Stock' },
+};

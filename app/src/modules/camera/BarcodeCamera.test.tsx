@@ -32,7 +32,11 @@ const camera = props => (
   />
 );
 
-function open({ permission = 'authorized', device = { hasTorch: true } } = {}) {
+function open({
+  currentResolution,
+  permission = 'authorized',
+  device = { hasTorch: true },
+} = {}) {
   jest.mocked(useCameraDevice).mockReturnValue(device);
   jest.mocked(useCameraPermission).mockReturnValue({
     status: permission,
@@ -40,6 +44,7 @@ function open({ permission = 'authorized', device = { hasTorch: true } } = {}) {
     canRequestPermission: permission === 'not-determined',
     requestPermission,
   });
+  jest.mocked(useBarcodeScannerOutput).mockReturnValue({ currentResolution });
   return render(camera());
 }
 
@@ -60,6 +65,19 @@ test('reports every readable code in a frame, and empty frames too', () => {
   );
   act(() => onBarcodeScanned([]));
   expect(onFrame.mock.calls).toEqual([[['A', 'B']], [[]]]);
+});
+
+test('ignores codes on the shelves above and below the viewfinder', () => {
+  open({ currentResolution: { width: 1920, height: 1080 } });
+  const at = (rawValue, left) => ({
+    rawValue,
+    boundingBox: { left, right: left + 100, top: 300, bottom: 800 },
+  });
+  const { onBarcodeScanned } = lastArgument(useBarcodeScannerOutput);
+  act(() =>
+    onBarcodeScanned([at('above', 100), at('aimed', 900), at('below', 1700)]),
+  );
+  expect(onFrame).toHaveBeenCalledWith(['aimed']);
 });
 
 test('sets the torch only while the session runs, and stops when hidden', () => {

@@ -1,15 +1,18 @@
 import { useEffect, useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Dimensions, Linking, Platform, StyleSheet } from 'react-native';
 import {
   Camera,
+  type Size,
   useCameraDevice,
   useCameraPermission,
 } from 'react-native-vision-camera';
 import {
+  type Rect,
   type TargetBarcodeFormat,
   useBarcodeScannerOutput,
 } from 'react-native-vision-camera-barcode-scanner';
 
+import { readBand } from './readBand';
 import type {
   BarcodeCameraProps,
   CameraPermissionHelp,
@@ -35,6 +38,16 @@ export const cameraPermissionHelp: CameraPermissionHelp = {
   openSettings: () => Linking.openSettings(),
 };
 
+function isAimedAt(box: Rect, sensor: Size | undefined) {
+  const screen = Dimensions.get('screen');
+  if (!sensor || screen.width > screen.height) return true;
+  // The sensor lies on its side. Android turns boxes upright; iOS does not.
+  const { top, height } = readBand(sensor.height, sensor.width);
+  const [from, to] =
+    Platform.OS === 'ios' ? [box.left, box.right] : [box.top, box.bottom];
+  return to >= top && from <= top + height;
+}
+
 export function BarcodeCamera({
   active,
   torch,
@@ -53,7 +66,13 @@ export function BarcodeCamera({
     outputResolution: 'full',
     onBarcodeScanned: barcodes => {
       setSession('ready');
-      onFrame(barcodes.flatMap(barcode => barcode.rawValue || []));
+      onFrame(
+        barcodes
+          .filter(({ boundingBox }) =>
+            isAimedAt(boundingBox, output.currentResolution),
+          )
+          .flatMap(barcode => barcode.rawValue || []),
+      );
     },
     onError: () => setSession('unavailable'),
   });

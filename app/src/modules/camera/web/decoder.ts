@@ -1,10 +1,19 @@
+import { readBand } from '../readBand';
+
 export type DecoderReply = { codes: string[] } | { error: string };
 
 let worker: Worker | undefined;
 
 /** Reads every code in the video's current frame, on a thread of its own. */
 export async function decodeFrame(video: HTMLVideoElement) {
-  const frame = await createImageBitmap(video);
+  const { top, height } = readBand(video.videoWidth, video.videoHeight);
+  const frame = await createImageBitmap(
+    video,
+    0,
+    top,
+    video.videoWidth,
+    height,
+  );
   const decoder = (worker ??= new Worker(
     new URL('./decoder.worker.ts', import.meta.url),
     { type: 'module' },

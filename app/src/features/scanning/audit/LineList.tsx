@@ -1,0 +1,147 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { Tally } from '@dispensary/domain';
+
+import {
+  GroupedList,
+  type GroupedListHandle,
+  IconButton,
+  Padded,
+  Segmented,
+} from '@/components';
+import { useUser } from '@/data';
+import { useSortedStock } from '@/features/stock/hooks/useSortedStock';
+import { space } from '@/theme';
+
+import { LineField } from '../components/LineField';
+import { useScannerInputs } from '../components/ScannerContext';
+import { LineRow } from './LineRow';
+import { type LineFilter, listLines } from './listLines';
+
+const FILTERS: { value: LineFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'remaining', label: 'To do' },
+  { value: 'counted', label: 'Done' },
+  { value: 'flagged', label: 'Flagged' },
+];
+
+const EMPTY_TITLES: Record<LineFilter, string> = {
+  all: 'No stock is booked here',
+  remaining: 'Everything is counted',
+  counted: 'Nothing counted yet',
+  flagged: 'Nothing flagged',
+};
+
+interface Props {
+  tally: Tally;
+  blind: boolean;
+  selectedId?: string;
+  /** Changes with each entry that this user makes, whose line goes to the top. */
+  lastEntryId?: string;
+  onSelect: (lineId: string) => void;
+}
+
+export function LineList({
+  tally,
+  blind,
+  selectedId,
+  lastEntryId,
+  onSelect,
+}: Props) {
+  const user = useUser();
+  const { listener } = useScannerInputs();
+  const sortedStock = useSortedStock();
+  const [filter, setFilter] = useState<LineFilter>('all');
+  const [query, setQuery] = useState<string>();
+  const lines = useMemo(
+    () =>
+      listLines(tally, sortedStock, {
+        filter: query ? 'all' : filter,
+        query: query ?? '',
+        blind,
+      }),
+    [tally, sortedStock, filter, query, blind],
+  );
+
+  const list = useRef<GroupedListHandle>(null);
+  useEffect(() => list.current?.scrollToTop(), [filter, query, lastEntryId]);
+
+  function showAll() {
+    setFilter('all');
+    setQuery(undefined);
+  }
+
+  return (
+    <View role="group" aria-label="Audit lines" style={styles.fill}>
+      <View style={styles.tools}>
+        <Padded style={styles.fill}>
+          {query === undefined ? (
+            <Segmented
+              label="Show"
+              options={FILTERS}
+              value={filter}
+              onChange={setFilter}
+            />
+          ) : (
+            <LineField
+              listener={listener}
+              icon="search"
+              label="Search this audit"
+              placeholder="Search this audit"
+              autoFocus
+              value={query}
+              onChangeText={setQuery}
+              onSubmit={() => Keyboard.dismiss()}
+            >
+              <IconButton
+                icon="close"
+                label="Close the search"
+                onPress={() => setQuery(undefined)}
+              />
+            </LineField>
+          )}
+        </Padded>
+        {query === undefined && (
+          <IconButton
+            icon="search"
+            label="Search"
+            onPress={() => setQuery('')}
+          />
+        )}
+      </View>
+      <GroupedList
+        ref={list}
+        sections={[{ key: 'lines', data: lines }]}
+        keyOf={line => line.id}
+        renderRow={line => (
+          <LineRow
+            line={line}
+            pkg={tally.packageOf(line)}
+            userId={user.id}
+            blind={blind}
+            selected={line.id === selectedId}
+            onSelect={onSelect}
+          />
+        )}
+        empty={{
+          title: query ? 'No line matches' : EMPTY_TITLES[filter],
+          ...(query || filter !== 'all'
+            ? { action: { label: 'Show all', onPress: showAll } }
+            : { message: 'Scan whatever you find on the shelves.' }),
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+  },
+});

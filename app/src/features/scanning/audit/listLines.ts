@@ -1,0 +1,67 @@
+import {
+  type AuditLine,
+  isCounted,
+  isOutstanding,
+  type Package,
+  searchPackages,
+  type Tally,
+} from '@dispensary/domain';
+
+export type LineFilter = 'all' | 'remaining' | 'counted' | 'flagged';
+
+export interface LineView {
+  filter: LineFilter;
+  query: string;
+  blind: boolean;
+}
+
+function isFlagged(line: AuditLine, blind: boolean) {
+  if (line.foundInRoomId) return true;
+  if (line.state === 'differs' || line.state === 'countByTag') return !blind;
+  return line.state !== 'matches' && line.state !== 'uncounted';
+}
+
+const FILTERS: Record<
+  LineFilter,
+  (line: AuditLine, blind: boolean) => boolean
+> = {
+  all: () => true,
+  remaining: isOutstanding,
+  counted: isCounted,
+  flagged: isFlagged,
+};
+
+function latestFirst(
+  { lastEntryAt: a }: AuditLine,
+  { lastEntryAt: b }: AuditLine,
+) {
+  if (a === b) return 0;
+  return (a ?? '') < (b ?? '') ? 1 : -1;
+}
+
+/** Lines that someone touched, latest first, then the rest in the order of `sortedStock`. */
+export function listLines(
+  tally: Tally,
+  sortedStock: readonly Package[],
+  { filter, query, blind }: LineView,
+) {
+  const code = query.trim().toUpperCase();
+  const found = searchPackages(sortedStock, query);
+  const foundIds = code
+    ? new Set(found.flatMap(pkg => [pkg.id, pkg.productId]))
+    : undefined;
+  const passes = (line: AuditLine) => FILTERS[filter](line, blind);
+  const isFound = (line: AuditLine) =>
+    !foundIds ||
+    foundIds.has(line.id) ||
+    (line.unmatched && line.scannedCode.toUpperCase().includes(code));
+
+  const lines = tally.lines
+    .filter(line => line.lastEntryAt && passes(line) && isFound(line))
+    .sort(latestFirst);
+  for (const pkg of found) {
+    const line = tally.line(pkg.id);
+    if (line && !line.lastEntryAt && passes(line)) lines.push(line);
+  }
+  return lines;
+}

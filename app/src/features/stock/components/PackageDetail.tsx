@@ -1,0 +1,48 @@
+import {
+  formatCost,
+  formatQuantity,
+  hasAccess,
+  type Package,
+} from '@dispensary/domain';
+
+import { Group, Row } from '@/components';
+import { useUser } from '@/data';
+import { navigate } from '@/navigation';
+
+import { useBookQuantity } from '../hooks/useBookQuantity';
+import { CountNowRow } from './CountNowRow';
+import { PackageHistory } from './PackageHistory';
+import { PackageSummary } from './PackageSummary';
+
+export function PackageDetail({ pkg }: { pkg: Package }) {
+  const user = useUser();
+  const isBlind = !useBookQuantity()(pkg);
+  const facts = {
+    SKU: pkg.sku,
+    Barcodes: pkg.barcodes.join(', '),
+    Category: pkg.category,
+    Cost:
+      pkg.unitCost !== null &&
+      `${formatCost(pkg.unitCost)} ${pkg.unitOfMeasure === 'gram' ? 'a gram' : 'each'}`,
+    Tare: pkg.tare !== null && formatQuantity(pkg.tare, 'gram'),
+  };
+  return (
+    <>
+      <PackageSummary pkg={pkg} />
+      <Group>
+        {Object.entries(facts).map(([label, value]) =>
+          value ? <Row key={label} label={label} value={value} /> : null,
+        )}
+        <CountNowRow pkg={pkg} />
+        {hasAccess(user, 'manager') && (
+          <Row
+            kind="action"
+            label="Edit package"
+            onPress={() => navigate('PackageForm', { packageId: pkg.id })}
+          />
+        )}
+      </Group>
+      {!isBlind && <PackageHistory key={pkg.id} pkg={pkg} />}
+    </>
+  );
+}
