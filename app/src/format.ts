@@ -15,9 +15,3 @@ export const formatDateTime = (at: string) =>
 /** "5 minutes ago". A server clock that runs ahead gives "just now". */
 export const formatAgo = (at: string) =>
   dayjs().diff(at, 'minute') < 1 ? 'just now' : dayjs(at).fromNow();
-
-const wholeNumbers = new Intl.NumberFormat('en-US');
-
-/** "1 package" or "1,200 packages". */
-export const formatCount = (count: number, one: string, many = `${one}s`) =>
-  `${wholeNumbers.format(count)} ${count === 1 ? one : many}`;

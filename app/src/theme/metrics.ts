@@ -14,6 +14,7 @@ export const size = {
   touch: 44,
   row: 50,
   iconTile: 30,
+  narrow: 480,
   modal: 640,
   column: 720,
   wide: 1200,

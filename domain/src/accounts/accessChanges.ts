@@ -1,4 +1,4 @@
-import type { Role } from '../permissions';
+import type { Permissions, Role } from '../permissions';
 import type { User } from './records';
 
 export const ROLE_LABELS: Record<Role, string> = {
@@ -6,6 +6,10 @@ export const ROLE_LABELS: Record<Role, string> = {
   manager: 'Manager',
   admin: 'Admin',
 };
+
+/** "Manager, approver". */
+export const describeRole = ({ role, canApproveDiscrepancies }: Permissions) =>
+  ROLE_LABELS[role] + (canApproveDiscrepancies ? ', approver' : '');
 
 // An admin has every location by role, so none is granted by name.
 const grantedLocations = (user?: User) =>

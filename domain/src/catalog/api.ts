@@ -104,7 +104,10 @@ export const catalogApi = {
     body: roomFieldsSchema.extend({ active: flagSchema }).partial(),
     response: roomSchema,
   }),
-  listProducts: products.list,
+  listProducts: endpoint({
+    ...products.list,
+    query: listQuerySchema.extend({ search: textSchema(200).optional() }),
+  }),
   getProduct: products.get,
   createProduct: endpoint({
     method: 'POST',

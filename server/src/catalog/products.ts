@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import {
   type api,
@@ -15,6 +15,15 @@ import type { Work } from '../work';
 import { locationRecords, lockAnyLocation } from './locations';
 
 export const productRecords = recordsOf(products, productSchema, 'Product');
+
+/** Products whose name, SKU or category holds every word. */
+export const productsMatching = (search = '') =>
+  and(
+    ...(search.match(/\S+/g) ?? []).map(
+      word =>
+        sql`strpos(lower(concat_ws(' ', ${products.name}, ${products.sku}, ${products.category})), lower(${word})) > 0`,
+    ),
+  );
 
 export const createProduct = async (
   work: Work,

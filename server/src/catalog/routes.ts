@@ -11,7 +11,12 @@ import {
   updateLocation,
 } from './locations';
 import { createPackage, updatePackage } from './packages';
-import { createProduct, productRecords, updateProduct } from './products';
+import {
+  createProduct,
+  productRecords,
+  productsMatching,
+  updateProduct,
+} from './products';
 import { createRoom, roomRecords, updateRoom } from './rooms';
 
 export const catalogRoutes = [
@@ -36,7 +41,7 @@ export const catalogRoutes = [
   ),
 
   route(api.listProducts, (work, { query }) =>
-    productRecords.page(work, query),
+    productRecords.page(work, query, productsMatching(query.search)),
   ),
   route(api.getProduct, (work, { params }) =>
     productRecords.get(work, params.id),

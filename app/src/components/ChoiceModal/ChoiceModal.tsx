@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { GroupedList } from '../GroupedList';
 import { Modal } from '../Modal';
@@ -10,6 +10,9 @@ export interface ChoiceModalProps<
   Value extends string,
 > extends ChoiceProps<Value> {
   open: boolean;
+  loading?: boolean;
+  /** For options that the server has to search. */
+  onSearch?: (search: string) => void;
   onClose: () => void;
 }
 
@@ -19,8 +22,11 @@ function Choices<Value extends string>({
   value,
   onChange,
   onClose,
+  loading,
+  onSearch,
 }: ChoiceModalProps<Value>) {
   const [search, setSearch] = useState('');
+  useEffect(() => onSearch?.(search), [onSearch, search]);
   const sections = useMemo(
     () => [
       {
@@ -37,6 +43,7 @@ function Choices<Value extends string>({
       <SearchField label="Search" value={search} onChange={setSearch} />
       <GroupedList
         sections={sections}
+        loading={loading}
         keyOf={option => option.value}
         empty={
           search

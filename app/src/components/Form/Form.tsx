@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { createContext, type ReactNode, useRef, useState } from 'react';
 import {
   Formik,
   type FormikErrors,
@@ -11,6 +11,8 @@ import {
 } from 'formik';
 import { z } from 'zod';
 
+import { describeIssue } from '@dispensary/domain';
+
 import { Banner } from '../Banner';
 import { Button, type ButtonProps } from '../Button';
 
@@ -22,10 +24,22 @@ export interface FormProps<Values, Parsed> {
   children: ReactNode | ((form: FormikProps<Values>) => ReactNode);
 }
 
-/** Where a problem that belongs to no one field is kept. */
+/** The names of the fields on screen, which can each show their own problem. */
+export const ShownFieldsContext = createContext(new Set<string>());
+
+/** Where a problem that no field can show is kept. */
 const WHOLE_FORM = '_form';
 
-const refusalSchema = z.object({ error: z.object({ message: z.string() }) });
+const problemSchema = z.object({
+  message: z.string(),
+  field: z.string().optional(),
+});
+const refusalSchema = z.object({
+  error: z.union([
+    z.object({ failure: problemSchema }).transform(error => error.failure),
+    problemSchema,
+  ]),
+});
 
 export function Form<Values extends FormikValues, Parsed>({
   schema,
@@ -33,29 +47,43 @@ export function Form<Values extends FormikValues, Parsed>({
   onSubmit,
   children,
 }: FormProps<Values, Parsed>) {
+  const [shownFields] = useState(() => new Set<string>());
   const running = useRef<Promise<void>>(null);
 
   function validate(values: Values) {
-    const issues = schema.safeParse(values).error?.issues ?? [];
-    return issues.reduce<FormikErrors<Values>>((errors, issue) => {
-      const field = issue.path.join('.') || WHOLE_FORM;
+    let errors: FormikErrors<Values> = {};
+    for (const issue of schema.safeParse(values).error?.issues ?? []) {
+      const path = `${issue.path.join('.')}.`;
+      const field = [...shownFields].find(name => path.startsWith(`${name}.`));
+      const key = field ?? WHOLE_FORM;
+      if (getIn(errors, key)) continue;
       const isBlank =
-        getIn(values, field, '') === null && issue.code === 'invalid_type';
-      return getIn(errors, field)
-        ? errors
-        : setIn(errors, field, isBlank ? 'is required' : issue.message);
-    }, {});
+        getIn(values, key) == null &&
+        issue.code.startsWith('invalid_') &&
+        /^[a-z]|^Invalid/.test(issue.message);
+      const ownMessage = isBlank ? 'is required' : issue.message;
+      const formMessage =
+        issue.path.length > 0 ? describeIssue(issue) : issue.message;
+      errors = setIn(errors, key, field ? ownMessage : formMessage);
+    }
+    return errors;
+  }
+
+  function showRefusal(outcome: unknown, form: FormikHelpers<Values>) {
+    const refusal = refusalSchema.safeParse(outcome).data?.error;
+    if (!refusal) return;
+    const { field = '', message } = refusal;
+    if (shownFields.has(field) && message.startsWith(`${field} `))
+      form.setFieldError(field, message.slice(field.length + 1));
+    else form.setStatus(message);
   }
 
   async function submit(values: Values, form: FormikHelpers<Values>) {
     form.setStatus(undefined);
     try {
-      const result = await onSubmit(schema.parse(values), form);
-      form.setStatus(refusalSchema.safeParse(result).data?.error.message);
+      showRefusal(await onSubmit(schema.parse(values), form), form);
     } catch (error) {
-      form.setStatus(
-        refusalSchema.safeParse({ error }).data?.error.message ?? String(error),
-      );
+      showRefusal({ error }, form);
     }
   }
 
@@ -66,13 +94,15 @@ export function Form<Values extends FormikValues, Parsed>({
     }));
 
   return (
-    <Formik
-      initialValues={initialValues}
-      validate={validate}
-      onSubmit={submitOnce}
-    >
-      {children}
-    </Formik>
+    <ShownFieldsContext value={shownFields}>
+      <Formik
+        initialValues={initialValues}
+        validate={validate}
+        onSubmit={submitOnce}
+      >
+        {children}
+      </Formik>
+    </ShownFieldsContext>
   );
 }
 

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { useField, useFormikContext } from 'formik';
 
-import { ChoiceModal } from '../ChoiceModal';
+import { ChoiceModal, type ChoiceModalProps } from '../ChoiceModal';
+import { IconButton } from '../IconButton';
 import { InputRow, type InputRowProps } from '../InputRow';
 import { FieldProblem } from '../InputRow/FieldFrame';
 import { PickerRow } from '../PickerRow';
@@ -9,6 +10,7 @@ import { type PickerRowProps, PLACEHOLDER } from '../PickerRow/OptionPicker';
 import { QuantityRow, type QuantityRowProps } from '../QuantityRow';
 import { Row } from '../Row';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
+import { ShownFieldsContext } from './Form';
 
 type Bound<Props> = Omit<Props, 'value' | 'onChange' | 'error'> & {
   name: string;
@@ -21,11 +23,15 @@ type Bound<Props> = Omit<Props, 'value' | 'onChange' | 'error'> & {
 function useBinding<Value>(name: string, blank: Value) {
   const [{ value }, { error }, { setValue }] = useField<Value>(name);
   const { submitCount } = useFormikContext();
+  const shownFields = useContext(ShownFieldsContext);
+  useEffect(() => {
+    shownFields.add(name);
+    return () => void shownFields.delete(name);
+  }, [shownFields, name]);
   return {
     value: value ?? blank,
     onChange: (next: Value) => void setValue(next),
-    // A field that holds a list has a list of errors.
-    error: submitCount > 0 ? [error].flat().find(Boolean) : undefined,
+    error: submitCount > 0 ? error : undefined,
   };
 }
 
@@ -44,10 +50,23 @@ export function PasswordField({
   isNew,
   ...props
 }: Bound<InputRowProps> & { isNew?: boolean }) {
+  const [isShown, setIsShown] = useState(false);
   return (
     <TextField
       kind="password"
-      autoComplete={isNew ? 'new-password' : 'current-password'}
+      secureTextEntry={!isShown}
+      {...(isNew && {
+        autoComplete: 'new-password',
+        placeholder: 'At least 8 characters',
+      })}
+      trailing={
+        <IconButton
+          icon={isShown ? 'conceal' : 'reveal'}
+          tone="secondary"
+          label={isShown ? 'Hide characters' : 'Show characters'}
+          onPress={() => setIsShown(!isShown)}
+        />
+      }
       {...props}
     />
   );
@@ -86,7 +105,8 @@ export function ChoiceField({
   options,
   placeholder = PLACEHOLDER,
   disabled,
-}: OptionsFieldProps) {
+  ...choices
+}: OptionsFieldProps & Pick<ChoiceModalProps<string>, 'loading' | 'onSearch'>) {
   const { error, ...binding } = useBinding(name, '');
   const [isOpen, setIsOpen] = useState(false);
   const chosen = options.find(option => option.value === binding.value);
@@ -104,6 +124,7 @@ export function ChoiceField({
         label={label}
         options={options}
         {...binding}
+        {...choices}
         open={isOpen}
         onClose={() => setIsOpen(false)}
       />

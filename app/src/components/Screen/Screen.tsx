@@ -18,7 +18,7 @@ export interface ScreenProps extends HeaderProps {
   search?: SearchFieldProps;
   /** Pinned beneath the content, and above the keyboard. */
   footer?: ReactNode;
-  width?: 'column' | 'wide';
+  width?: 'narrow' | 'column' | 'wide';
   /** Turn off when the content scrolls itself, as a `GroupedList` does. */
   scroll?: boolean;
   /** A second pane, shown at desk width only. */

@@ -1,3 +1,5 @@
 import type { Screens } from '@/navigation';
 
-export const screens: Screens = {};
+import { HomeScreen } from './screens/HomeScreen';
+
+export const screens: Screens = { Home: { component: HomeScreen, path: '' } };

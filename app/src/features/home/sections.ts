@@ -1,0 +1,7 @@
+import type { ComponentType } from 'react';
+
+/** Above the tiles: what needs someone now. Each renders nothing when all is well. */
+export const alerts: ComponentType[] = [];
+
+/** Below the tiles, in this order. */
+export const sections: ComponentType[] = [];
