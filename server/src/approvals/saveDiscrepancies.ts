@@ -7,8 +7,10 @@ import {
   REASON_LABELS,
   rejectedCountIds,
   SYSTEM,
+  unique,
 } from '@dispensary/domain';
 
+import { completeDecidedAudits } from '../audits/completion';
 import { systemActor } from '../auth/actor';
 import { anyOf, insertMany, updateMany } from '../db/bulk';
 import { discrepancies, submittedCounts } from '../db/schema';
@@ -113,5 +115,10 @@ export async function saveDiscrepancies(
   await markRejectedCounts(work, saved);
   work.publish(locationId, { discrepancies: saved });
 
+  const auditIds = unique(
+    decided.flatMap(({ id, auditId }) => (before.has(id) && auditId) || []),
+  );
+  if (auditIds.length > 0)
+    await completeDecidedAudits(work, locationId, auditIds);
   return saved;
 }
