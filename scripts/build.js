@@ -26,6 +26,7 @@ async function bundleServer() {
     entryPoints: {
       cli: 'server/src/cli/main.ts',
       worker: 'server/src/db/embedded/engine.ts',
+      fileReader: 'server/src/imports/readerProcess.ts',
     },
     outdir: 'dist/server',
     bundle: true,

@@ -1,7 +1,10 @@
+import { z } from 'zod';
+
 import { accountsApi } from './accounts/api';
 import { approvalsApi } from './approvals/api';
 import { auditsApi } from './audits/api';
 import { catalogApi } from './catalog/api';
+import { endpoint } from './endpoint';
 import { feedsApi } from './feeds/api';
 import { importsApi } from './imports/api';
 import { ledgerApi } from './ledger/api';
@@ -25,4 +28,11 @@ export const api = {
   ...reportsApi,
   ...syncApi,
   ...transfersApi,
+  getOpenApi: endpoint({
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This API as an OpenAPI 3.1 document',
+    access: 'public',
+    response: z.object({ openapi: z.string() }),
+  }),
 };

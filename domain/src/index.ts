@@ -19,4 +19,5 @@ export * from './reports';
 export * from './scanning';
 export * from './sync';
 export * from './transfers';
+export * from './wallClock';
 export * from './wording';

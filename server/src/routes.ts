@@ -7,6 +7,7 @@ import { feedsRoutes } from './feeds/routes';
 import { importsRoutes } from './imports/routes';
 import { ledgerRoutes } from './ledger/routes';
 import { movesRoutes } from './moves/routes';
+import { openApiRoutes } from './openapi/routes';
 import { regulatorRoutes } from './regulator/routes';
 import { reportsRoutes } from './reports/routes';
 import { syncRoutes } from './sync/routes';
@@ -22,6 +23,7 @@ export const routes = [
   ...importsRoutes,
   ...ledgerRoutes,
   ...movesRoutes,
+  ...openApiRoutes,
   ...regulatorRoutes,
   ...reportsRoutes,
   ...syncRoutes,

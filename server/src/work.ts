@@ -32,6 +32,8 @@ export interface Work {
 interface WorkOptions {
   /** Reads from one snapshot. */
   readOnly?: boolean;
+  /** Rolls the work back and tells no device, to show what it would do. */
+  rehearse?: boolean;
   /** Dates the work, in place of the clock. */
   now?: string;
 }
@@ -111,7 +113,7 @@ export async function transact<Result>(
   services: Services,
   actor: Actor,
   run: (work: Work) => Promise<Result>,
-  { readOnly, now }: WorkOptions = {},
+  { readOnly, rehearse, now }: WorkOptions = {},
 ) {
   const client = await services.database.pool.connect();
   const tx = connections.get(client) ?? drizzleOn(client);
@@ -122,9 +124,9 @@ export async function transact<Result>(
   try {
     await client.query(beginStatement(services, actor, readOnly));
     result = await run(work);
-    const { command } = await client.query('commit');
+    const { command } = await client.query(rehearse ? 'rollback' : 'commit');
     // PostgreSQL answers a commit after a swallowed error with a silent rollback.
-    if (command !== 'COMMIT')
+    if (!rehearse && command !== 'COMMIT')
       throw new Error('The transaction was rolled back');
   } catch (error) {
     await client.query('rollback').then(
@@ -134,6 +136,6 @@ export async function transact<Result>(
     throw error;
   }
   client.release();
-  for (const action of afterCommit) action();
+  if (!rehearse) for (const action of afterCommit) action();
   return result;
 }

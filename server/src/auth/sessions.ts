@@ -7,6 +7,7 @@ import { userColumns } from '../accounts/users';
 import type { Db } from '../db/connect';
 import { prepared } from '../db/prepared';
 import { sessions, users } from '../db/schema';
+import { authenticateFeedKey, isFeedKey } from '../feeds/feedKeys';
 import { unauthorized } from '../http/errors';
 import type { Services } from '../services';
 import type { Work } from '../work';
@@ -39,6 +40,7 @@ export async function authenticate(
   token: unknown,
 ): Promise<Actor> {
   if (typeof token !== 'string') throw unauthorized('Sign in first');
+  if (isFeedKey(token)) return authenticateFeedKey(database.db, token);
   const [row] = await sessionByToken(database.db).execute({
     tokenHash: hashToken(token),
     now: new Date().toISOString(),

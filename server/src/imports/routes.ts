@@ -1,3 +1,29 @@
-import type { Route } from '../http/route';
+import { api } from '@dispensary/domain';
 
-export const importsRoutes: Route[] = [];
+import { route, routeWithoutTransaction } from '../http/route';
+import { applyImport } from './applyImport';
+import { getImport, listImports } from './importRecords';
+import { reviseImport, uploadImport } from './previewImport';
+
+export const importsRoutes = [
+  routeWithoutTransaction(
+    api.uploadImport,
+    ({ services, actor, query, body }) =>
+      uploadImport(services, actor, query, body),
+  ),
+  route(api.reviseImport, (work, { params, body }) =>
+    reviseImport(work, params.id, body),
+  ),
+  route(api.applyImport, (work, { params, body }) =>
+    applyImport(work, params.id, body),
+  ),
+  route(api.listImports, (work, { query }) => listImports(work, query)),
+  route(api.getImport, (work, { params }) => getImport(work, params.id)),
+  routeWithoutTransaction(api.getFileTemplate, async ({ query: { kind } }) => {
+    const { TEMPLATES } = await import('@dispensary/stock-files');
+    return {
+      filename: `${kind}-template.csv`,
+      bytes: Buffer.from(TEMPLATES[kind]),
+    };
+  }),
+];

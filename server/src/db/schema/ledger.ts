@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   index,
@@ -34,6 +35,9 @@ export const ledgerEntries = pgTable(
   table => [
     index('ledger_entries_package').on(table.packageId),
     index('ledger_entries_time').on(table.locationId, table.occurredAt),
+    index('ledger_entries_outbound')
+      .on(table.locationId, table.id)
+      .where(sql`${table.kind} in ('adjustment', 'move')`),
   ],
 );
 

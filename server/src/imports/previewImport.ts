@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+
+import dayjs from 'dayjs';
+import { and, desc, eq, lt } from 'drizzle-orm';
+
+import {
+  type ImportChoices,
+  type ImportPreview,
+  isInFuture,
+  planImport,
+  type StockFileRows,
+} from '@dispensary/domain';
+
+import type { Actor } from '../auth/actor';
+import { imports } from '../db/schema';
+import { invalid } from '../http/errors';
+import type { Services } from '../services';
+import { transact, type Work } from '../work';
+import { fingerprintOf, packDraft, unpackDraft } from './drafts';
+import { holdImport } from './importRecords';
+import { readBook } from './readBook';
+import { readUpload, type UploadQuery } from './uploads';
+
+const PREVIEW_KEPT_HOURS = 24;
+
+interface Upload {
+  preview: Omit<ImportPreview, 'summary'>;
+  fingerprint: string;
+}
+
+async function settleChoices(
+  work: Work,
+  { preview, fingerprint }: Upload,
+  choices: ImportChoices,
+) {
+  const stated = choices.exportedAt ?? preview.exportedAt;
+  if (isInFuture(stated, work.now))
+    throw invalid('exportedAt', 'cannot be in the future');
+  const [earlier] = await work.tx
+    .select({ exportedAt: imports.exportedAt, sourceHas: imports.sourceHas })
+    .from(imports)
+    .where(
+      and(
+        eq(imports.locationId, preview.locationId),
+        eq(imports.fingerprint, fingerprint),
+        eq(imports.status, 'applied'),
+      ),
+    )
+    .orderBy(desc(imports.appliedAt))
+    .limit(1);
+  return {
+    // I1: under a new time, a file imported before would undo the sales made since.
+    exportedAt: earlier?.exportedAt ?? (stated < work.now ? stated : work.now),
+    sourceHas:
+      choices.sourceHas ?? preview.sourceHas ?? earlier?.sourceHas ?? null,
+    repeated: earlier !== undefined,
+  };
+}
+
+/** Compares a file with the book as it is now. */
+export async function planUpload(
+  work: Work,
+  upload: Upload,
+  file: StockFileRows,
+  choices: ImportChoices = {},
+) {
+  const settled = {
+    ...upload.preview,
+    ...(await settleChoices(work, upload, choices)),
+  };
+  const plan = planImport(
+    file,
+    await readBook(work, settled, file),
+    { exportedAt: settled.exportedAt, sourceHas: settled.sourceHas ?? 'none' },
+    randomUUID,
+  );
+  return { plan, preview: { ...settled, summary: plan.summary } };
+}
+
+function licenceNotes(inFilename: string | undefined, own: string) {
+  const bare = (licence: string) => licence.replace(/[\W_]/g, '').toUpperCase();
+  return inFilename && own && bare(inFilename) !== bare(own)
+    ? [
+        `The file is named for licence ${inFilename}, but this location's is ${own}. Check that it is this store's export.`,
+      ]
+    : [];
+}
+
+export async function uploadImport(
+  services: Services,
+  actor: Actor,
+  query: UploadQuery,
+  bytes: Uint8Array,
+) {
+  const { file, location, receivedAt } = await readUpload(
+    services,
+    actor,
+    'stock',
+    query,
+    bytes,
+  );
+  const { rows, problems } = file;
+  const fingerprint = fingerprintOf(file);
+  const draft = await packDraft({
+    rows,
+    problems,
+    signature: query.mapping && file.signature,
+  });
+  const unplanned: Upload['preview'] = {
+    id: randomUUID(),
+    locationId: location.id,
+    filename: query.filename,
+    layout: file.layout,
+    rowCount: file.rowCount,
+    status: 'preview',
+    exportedAt: receivedAt,
+    sourceHas: null,
+    acceptedChanges: false,
+    repeated: false,
+    createdBy: actor.id,
+    createdAt: receivedAt,
+    appliedAt: null,
+    columns: file.columns,
+    notes: [
+      ...licenceNotes(file.licenseNumber, location.licenseNumber),
+      ...file.notes,
+    ],
+  };
+  const { preview } = await transact(
+    services,
+    actor,
+    work => planUpload(work, { preview: unplanned, fingerprint }, file),
+    { readOnly: true },
+  );
+  await transact(services, actor, async ({ tx, now }) => {
+    const expired = dayjs(now)
+      .subtract(PREVIEW_KEPT_HOURS, 'hour')
+      .toISOString();
+    await tx
+      .delete(imports)
+      .where(
+        and(eq(imports.status, 'preview'), lt(imports.createdAt, expired)),
+      );
+    await tx.insert(imports).values({ ...preview, fingerprint, draft });
+  });
+  return preview;
+}
+
+export async function reviseImport(
+  work: Work,
+  id: string,
+  choices: ImportChoices,
+) {
+  const held = await holdImport(work, id);
+  if (held.preview.status === 'applied') return held.preview;
+  const { preview } = await planUpload(
+    work,
+    held,
+    await unpackDraft(held.draft),
+    choices,
+  );
+  await work.tx.update(imports).set(preview).where(eq(imports.id, id));
+  return preview;
+}
