@@ -8,15 +8,26 @@ async function run(url, statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** A database of its own on the PostgreSQL at TEST_DATABASE_URL; nothing when that is unset. */
+/**
+ * A database of its own on the PostgreSQL at TEST_DATABASE_URL; nothing when
+ * that is unset. As on a managed service, its owner is no superuser.
+ */
 export async function createTestDatabase(
   serverUrl = process.env.TEST_DATABASE_URL,
 ) {
   if (!serverUrl) return undefined;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await run(serverUrl, `create database ${name}`);
+  await run(serverUrl, `create role ${name} login password '${name}'`);
+  await run(serverUrl, `create database ${name} owner ${name}`);
   return {
-    url: Object.assign(new URL(serverUrl), { pathname: name }).href,
-    drop: () => run(serverUrl, `drop database ${name} with (force)`),
+    url: Object.assign(new URL(serverUrl), {
+      pathname: name,
+      username: name,
+      password: name,
+    }).href,
+    async drop() {
+      await run(serverUrl, `drop database ${name} with (force)`);
+      await run(serverUrl, `drop role ${name}`);
+    },
   };
 }
