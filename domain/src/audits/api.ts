@@ -24,6 +24,7 @@ export const listedLineSchema = auditLineSchema.extend({
   tag: z.string().nullable(),
   productName: z.string().nullable(),
   unitOfMeasure: unitOfMeasureSchema.nullable(),
+  unitCost: z.number().nullable(),
 });
 export type ListedLine = z.infer<typeof listedLineSchema>;
 

@@ -21,24 +21,6 @@ export interface CountSchedule {
 const daysSinceCount = ({ lastCountedAt }: Package, now: number) =>
   lastCountedAt === null ? Infinity : (now - Date.parse(lastCountedAt)) / DAY;
 
-/** How much of the stock has been counted within the location's period. */
-export function countCoverage({
-  packages,
-  countEveryDays,
-  now,
-}: CountSchedule) {
-  const time = Date.parse(now);
-  const active = packages.filter(pkg => pkg.status === 'active');
-  const overdue = active.filter(
-    pkg => daysSinceCount(pkg, time) >= countEveryDays,
-  );
-  return {
-    total: active.length,
-    covered: active.length - overdue.length,
-    overdue,
-  };
-}
-
 /**
  * Active packages, most due first. Overdue ones lead. Within each group the age
  * of the last count decides, doubled for the most valuable and for repeated losses.

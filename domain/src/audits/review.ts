@@ -8,21 +8,30 @@ import {
   type UnitOfMeasure,
 } from '../quantity';
 import type { AuditLine } from './records';
-import type { Tally } from './tally';
+
+export interface Difference {
+  delta: number | null;
+  unitOfMeasure: UnitOfMeasure | null;
+  unitCost: number | null;
+}
 
 /** Shortages and overages are totalled apart, and so are units and grams. */
-export function differenceTotals(lines: readonly AuditLine[], tally: Tally) {
-  const none = () => ({ lines: 0, each: 0, gram: 0, cost: 0 });
-  const totals = { short: none(), over: none(), withoutCost: 0 };
-  for (const line of lines) {
-    const pkg = tally.packageOf(line);
-    if (!pkg || !line.delta) continue;
-    const side = line.delta < 0 ? totals.short : totals.over;
-    const cost = costOf(line.delta, pkg.unitCost);
-    side.lines += 1;
-    side[pkg.unitOfMeasure] = addQuantity(side[pkg.unitOfMeasure], line.delta);
-    side.cost = addQuantity(side.cost, cost ?? 0);
-    if (cost === null) totals.withoutCost += 1;
+export function differenceTotals(differences: readonly Difference[]) {
+  const none = () => ({
+    packages: 0,
+    withoutCost: 0,
+    each: 0,
+    gram: 0,
+    cost: 0,
+  });
+  const totals = { short: none(), over: none() };
+  for (const { delta, unitOfMeasure, unitCost } of differences) {
+    if (!delta || !unitOfMeasure) continue;
+    const side = delta < 0 ? totals.short : totals.over;
+    side.packages += 1;
+    side[unitOfMeasure] = addQuantity(side[unitOfMeasure], delta);
+    side.cost = addQuantity(side.cost, costOf(delta, unitCost) ?? 0);
+    if (unitCost === null) side.withoutCost += 1;
   }
   return totals;
 }

@@ -96,14 +96,14 @@ export function prepareSubmission(
       'Confirm or recount',
     ) ??
     owe(
-      'choice_owed',
-      tally.lines.filter(isOutstanding),
-      'Count, skip or mark as missing',
-    ) ??
-    owe(
       'reason_owed',
       counted.filter(line => line.state === 'differs' && !line.reason),
       'Give a reason for the difference in',
+    ) ??
+    owe(
+      'choice_owed',
+      tally.lines.filter(isOutstanding),
+      'Count, skip or mark as missing',
     ) ??
     (unfinished.length > 0
       ? {

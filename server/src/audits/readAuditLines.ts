@@ -39,22 +39,33 @@ export async function readAuditLines(
         tag: (line.packageId && pkg?.tag) ?? null,
         productName: pkg?.productName ?? null,
         unitOfMeasure: pkg?.unitOfMeasure ?? null,
+        unitCost: pkg?.unitCost ?? null,
       };
     });
 }
 
-/** Lines are paged in the order of this key, which fits a cursor whatever was scanned. */
-const pageKey = ({ id, unmatched }: ListedLine) =>
-  unmatched ? `z${hash('sha1', id)}` : id;
+/**
+ * Lines are paged in the order of this key, which fits a cursor whatever was
+ * scanned. A closed audit's lines keep their state, so its matches can go last.
+ */
+function pageKey({ id, unmatched, state }: ListedLine, audit: Audit) {
+  const rank =
+    audit.status === 'open' || state === 'differs'
+      ? 'a'
+      : state === 'matches'
+        ? 'c'
+        : 'b';
+  return rank + (unmatched ? hash('sha1', id) : id);
+}
 
 export async function listAuditLines(
   work: Work,
   audit: Audit,
   { include, limit, cursor = '' }: ParsedQueryOf<typeof api.listAuditLines>,
 ) {
-  if (!/^([\da-f-]{36}|z[\da-f]{40})?$/.test(cursor)) throw badCursor();
+  if (!/^([a-c][\da-f-]{36,40})?$/.test(cursor)) throw badCursor();
   const remaining = (await readAuditLines(work, audit))
-    .map(line => ({ line, key: pageKey(line) }))
+    .map(line => ({ line, key: pageKey(line, audit) }))
     .filter(
       ({ line, key }) =>
         key > cursor && (include || line.lastEntryAt || line.countedAt),

@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
 
+import { AuditsHomeSection } from '@/features/audits/components/AuditsHomeSection';
+
 /** Above the tiles: what needs someone now. Each renders nothing when all is well. */
 export const alerts: ComponentType[] = [];
 
 /** Below the tiles, in this order. */
-export const sections: ComponentType[] = [];
+export const sections: ComponentType[] = [AuditsHomeSection];

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 
 import { api } from '@dispensary/domain';
 
@@ -6,6 +6,7 @@ import { useApiQuery, useRecord, useTable } from '@/data';
 
 import { createLiveTally } from '../liveTally';
 import { useRecordEntries } from './useRecordEntries';
+import { useWhileFocused } from './useWhileFocused';
 
 /** An open audit's lines as this device knows them, and the way to add to them. */
 export function useAuditCount(auditId: string) {
@@ -28,7 +29,7 @@ export function useAuditCount(auditId: string) {
     if (changes) live.setChanges(changes);
   }, [live, changes]);
 
-  const tally = useSyncExternalStore(live.subscribe, live.read);
+  const tally = useWhileFocused(live.subscribe, live.read);
   const record = useRecordEntries(auditId);
   return useMemo(
     () =>

@@ -1,0 +1,96 @@
+import {
+  countOf,
+  describeCarry,
+  describeStillCounting,
+  isCounted,
+  othersStillCounting,
+  type Tally,
+} from '@dispensary/domain';
+
+import { Banner, Group, Row, Text } from '@/components';
+import { useQueued, useUser } from '@/data';
+import { navigate } from '@/navigation';
+
+import { DifferenceTotals } from '../components/DifferenceTotals';
+import { ProgressCell } from '../components/ProgressCell';
+
+const SUMS_IN_BANNER = 3;
+
+function ChangedBanner({ tally }: { tally: Tally }) {
+  const changed = tally.lines.filter(
+    line => line.changed && line.packageId && isCounted(line),
+  );
+  if (changed.length === 0) return null;
+  return (
+    <Banner
+      icon="sale"
+      title={`${countOf(changed.length, 'package')} changed during the audit`}
+      message="Expected quantities are current, and each count is carried forward by what moved after it."
+    >
+      {changed
+        .filter(line => line.carried.length > 0)
+        .slice(0, SUMS_IN_BANNER)
+        .map(line => {
+          const pkg = tally.packageOf(line);
+          return (
+            pkg && (
+              <Text key={line.id} variant="footnote">
+                {pkg.productName}: {describeCarry(line, pkg.identityOfMeasure)}
+              </Text>
+            )
+          );
+        })}
+    </Banner>
+  );
+}
+
+export function ReviewSummary({ tally }: { tally: Tally }) {
+  const { audit, progress } = tally;
+  const { refused } = useQueued(audit.id);
+  const stillCounting = othersStillCounting(tally.counters, useUser().id);
+  const outdated = tally.lines.filter(line => line.outdated).length;
+  const differences = tally.lines.flatMap(line => {
+    const pkg = line.delta ? tally.packageOf(line) : undefined;
+    return pkg ? { ...pkg, delta: line.delta } : [];
+  });
+
+  return (
+    <>
+      {refused > 0 && (
+        <Banner
+          tone="danger"
+          message={`The server refused ${countOf(refused, 'entry', 'entries')} from this device.`}
+          action={{ label: 'See why', onPress: () => navigate('SyncStatus') }}
+        />
+      )}
+      {audit.kind === 'followUp' && (
+        <Banner
+          title="These counts arrived after their audit had closed"
+          message="They are shown together with what was submitted for the same packages."
+        />
+      )}
+      {stillCounting.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="users"
+          message={describeStillCounting(stillCounting)}
+        />
+      )}
+      <Group>
+        <ProgressCell {...progress} caption="packages counted" />
+        <DifferenceTotals differences={differences} />
+        {differences.length === 0 && progress.counted > 0 && (
+          <Row icon="done" iconTone="success" label="No differences" />
+        )}
+      </Group>
+      <ChangedBanner tally={tally} />
+      {outdated > 0 && (
+        <Banner
+          tone="warning"
+          title={`${countOf(outdated, 'count is', 'counts are')} outdated`}
+          message="A later count was already submitted. Unless that one was rejected, this one makes no discrepancy."
+        />
+      )}
+    </>
+  );
+}
