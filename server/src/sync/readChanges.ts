@@ -1,18 +1,14 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
 
-import {
-  auditSchema,
-  type Changes,
-  countEntrySchema,
-  discrepancySchema,
-} from '@dispensary/domain';
+import type { Changes } from '@dispensary/domain';
 
+import { discrepancyRecords } from '../approvals/discrepancyRecords';
+import { auditRecords, countRecords } from '../audits/auditRecords';
 import { roomRecords } from '../catalog/rooms';
-import { found, locationRecordsOf, recordsOf } from '../db/records';
+import { found } from '../db/records';
 import {
   audits,
   countEntries,
-  discrepancies,
   locations,
   packageDepartures,
   packages,
@@ -21,14 +17,6 @@ import { readPackages } from '../ledger/readPackages';
 import { roomMoveRecords } from '../moves/moveRooms';
 import { transfersChangedSince } from '../transfers/transferRecords';
 import type { Work } from '../work';
-
-const auditRecords = locationRecordsOf(audits, auditSchema, 'Audit');
-const countRecords = recordsOf(countEntries, countEntrySchema, 'Count');
-const discrepancyRecords = locationRecordsOf(
-  discrepancies,
-  discrepancySchema,
-  'Discrepancy',
-);
 
 async function recordsChangedSince(
   work: Work,
