@@ -28,6 +28,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
     // One bundle, so that every screen opens offline.
     chunkSizeWarningLimit: 4000,
   },

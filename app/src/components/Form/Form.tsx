@@ -100,7 +100,7 @@ export function Form<Values extends FormikValues, Parsed>({
         validate={validate}
         onSubmit={submitOnce}
       >
-        {children}
+        {typeof children === 'function' ? children : <>{children}</>}
       </Formik>
     </ShownFieldsContext>
   );
