@@ -13,7 +13,7 @@ export function OutstandingRow({ line, review }: LineProps) {
   const pkg = tally.packageOf(line);
   if (!pkg) return null;
   const amount = (quantity: number | null) =>
-    formatQuantity(quantity ?? 0, pkg.identityOfMeasure);
+    formatQuantity(quantity ?? 0, pkg.unitOfMeasure);
   const rooms = (ids: string[]) => ids.map(roomName).join(' and ');
   const product = tally.line(pkg.productId);
 

@@ -35,7 +35,7 @@ function ChangedBanner({ tally }: { tally: Tally }) {
           return (
             pkg && (
               <Text key={line.id} variant="footnote">
-                {pkg.productName}: {describeCarry(line, pkg.identityOfMeasure)}
+                {pkg.productName}: {describeCarry(line, pkg.unitOfMeasure)}
               </Text>
             )
           );
