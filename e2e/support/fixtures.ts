@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test as base } from '@playwright/test';
 
+import { regulatorFixture } from '../../server/test/testRegulator';
 import { startTestServer } from '../../server/test/testServer';
 import { createTestStore, PASSWORD } from '../../server/test/testStore';
 
@@ -28,6 +29,7 @@ export const test = base.extend({
   ],
 
   store: async ({ server }, use) => use(await createTestStore(server)),
+  regulator: regulatorFixture,
 
   /** Opens the app on a new device. A crash, or a call to any other host, fails the test. */
   newDevice: async ({ browser, server }, use) => {

@@ -1,6 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 
+import {
+  defaultRegulatorConfig,
+  type RegulatorConfig,
+} from './regulator/config';
+
 export interface Config {
   host: string;
   port: number;
@@ -11,6 +16,7 @@ export interface Config {
   migrationsDir: string;
   /** 32 bytes that encrypt regulator keys at rest. */
   secretKey: Buffer;
+  regulator: RegulatorConfig;
   demo: boolean;
   logLevel: string;
   sessionHours: number;
@@ -30,6 +36,7 @@ export const defaultConfig = (): Config => ({
   webDir: fromRoot('dist/web'),
   migrationsDir: fromRoot('server/migrations'),
   secretKey: randomBytes(32),
+  regulator: defaultRegulatorConfig(),
   demo: false,
   logLevel: 'info',
   sessionHours: 24 * 7,

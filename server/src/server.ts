@@ -16,6 +16,7 @@ export async function startServer(config: Config, extraRoutes: Route[] = []) {
   services.live.io.attach(listener.http);
   admitDevices(services);
   const url = await listener.listen();
+  services.pushWorker.start(services);
 
   return {
     services,

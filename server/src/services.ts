@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config';
 import { type Database, openDatabase } from './db/connect';
 import { createLog } from './log';
+import { createPushWorker, type PushWorker } from './regulator/worker';
 import { createLive, type Live } from './sync/live';
 import { shareEvents } from './sync/shareEvents';
 
@@ -12,6 +13,7 @@ export interface Services {
   database: Database;
   live: Live;
   log: Logger;
+  pushWorker: PushWorker;
 }
 
 export async function openServices(config: Config) {
@@ -21,11 +23,18 @@ export async function openServices(config: Config) {
   const sharing = config.databaseUrl
     ? await shareEvents(live, config.databaseUrl, log)
     : undefined;
-  const services: Services = { config, database, live, log };
+  const services: Services = {
+    config,
+    database,
+    live,
+    log,
+    pushWorker: createPushWorker(),
+  };
 
   return {
     services,
     async close() {
+      await services.pushWorker.stop();
       await live.io.close();
       await sharing?.close();
       await database.close();

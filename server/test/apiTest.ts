@@ -1,5 +1,6 @@
 import { test as base } from 'vitest';
 
+import { regulatorFixture } from './testRegulator';
 import { startTestServer } from './testServer';
 import { createTestStore } from './testStore';
 
@@ -14,4 +15,5 @@ export const test = base.extend({
     { scope: 'file' },
   ],
   store: async ({ server }, use) => use(await createTestStore(server)),
+  regulator: regulatorFixture,
 });

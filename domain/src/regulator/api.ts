@@ -22,16 +22,17 @@ const replacementKeySchema = z
   .refine(key => !key || KEY_PATTERN.test(key), KEY_RULE)
   .optional();
 
+export const normalizeAddress = (address: string) =>
+  address.trim().toLowerCase().replace(/\/$/, '');
+
 export const regulatorConnectionInputSchema = z.object({
   address: z
     .string('is required')
-    .trim()
-    .toLowerCase()
+    .overwrite(normalizeAddress)
     .regex(
-      /^https?:\/\/[a-z0-9.-]{1,200}(:\d{1,5})?\/?$/,
+      /^https?:\/\/[a-z0-9.-]{1,200}(:\d{1,5})?$/,
       'must look like https://api-ca.metrc.com',
-    )
-    .overwrite(address => address.replace(/\/$/, '')),
+    ),
   vendorKey: replacementKeySchema,
   userKey: replacementKeySchema,
 });

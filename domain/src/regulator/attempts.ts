@@ -1,3 +1,4 @@
+import type { Discrepancy } from '../approvals/records';
 import {
   addQuantity,
   formatDelta,
@@ -70,4 +71,40 @@ export function describeAttempt(attempt: PushAttempt, unit: UnitOfMeasure) {
     by: attempt.requestedByName,
     at: attempt.finishedAt ?? attempt.sentAt ?? attempt.requestedAt,
   };
+}
+
+const PUSH_STATUSES: Record<PushAttempt['state'], Discrepancy['pushStatus']> = {
+  queued: 'queued',
+  sent: 'queued',
+  pushed: 'pushed',
+  failed: 'failed',
+  stopped: 'failed',
+  undetermined: 'failed',
+  closed: 'none',
+  cancelled: 'none',
+};
+
+/** A discrepancy's push fields, given its newest attempt. In the end, pushDelta is what was really sent. */
+export function pushFieldsAfter(attempt: Omit<PushAttempt, 'sequence'>) {
+  const { state, message, change, finishedAt, standIn } = attempt;
+  const pushStatus = PUSH_STATUSES[state];
+  return {
+    pushStatus,
+    pushError: pushStatus === 'failed' ? message : null,
+    pushedAt: state === 'pushed' ? finishedAt : null,
+    pushClosedAt: state === 'closed' ? finishedAt : null,
+    pushedToStandIn: standIn && pushStatus !== 'none',
+    ...(state === 'pushed' && { pushDelta: change ?? 0 }),
+    ...(state === 'closed' && { pushDelta: 0 }),
+  };
+}
+
+/** Why a discrepancy cannot be pushed. */
+export function pushProblem({ status, pushDelta, pushClosedAt }: Discrepancy) {
+  if (status !== 'approved')
+    return 'Only an approved discrepancy can be pushed.';
+  if (pushClosedAt) return 'This adjustment was closed without sending.';
+  return pushDelta === 0
+    ? 'Nothing is left to push: a movement reported late cancelled it out.'
+    : undefined;
 }

@@ -1,7 +1,7 @@
 import { addQuantity, subtractQuantity } from '../quantity';
 
 /** How long a sale may take to reach the regulator from the till. */
-export const RECENT_SALES_HOURS = 24;
+export const RECENT_SALES_MS = 24 * 60 * 60 * 1000;
 
 export interface PushFigures {
   /** The adjustment being pushed. */

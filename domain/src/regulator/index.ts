@@ -2,6 +2,7 @@ export * from './adjustment';
 export * from './api';
 export * from './attempts';
 export * from './comparison';
+export * from './decision';
 export * from './reasons';
 export * from './records';
 export * from './settling';

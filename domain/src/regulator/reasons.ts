@@ -1,28 +1,37 @@
+import type { Reason } from '../approvals/records';
+import type { ReasonMapping } from './records';
+
 // Best match first. States word their lists differently.
-const WORDINGS = {
-  damaged: [/damage/, /spoil/],
-  theft: [/theft/, /stolen/],
-  miscount: [/incorrect quantity/, /miscount/, /audit/, /entry error/],
-  sample: [/trade sample/, /sample/],
-  other: [/^other/],
+const WORDINGS: Record<Reason, RegExp[]> = {
+  damaged: [/damage/i, /spoil/i],
+  theft: [/theft/i, /stolen/i],
+  miscount: [/incorrect quantity/i, /miscount/i, /audit/i, /entry error/i],
+  sample: [/trade sample/i, /sample/i],
+  other: [/^other/i],
 };
 
 /**
- * Our reasons matched to a licence's own list by wording. A reason with no
- * plain counterpart stays null for an admin to choose: the state reads these.
+ * P2: our reasons as names from a licence's own list: an admin's choice, or
+ * else a match by wording. The state reads these, so a reason with no plain
+ * counterpart, or whose choice has left the list, stays null.
  */
-export function suggestReasonMapping(names: readonly string[]) {
-  const match = (wordings: RegExp[]) =>
-    wordings
-      .flatMap(wording =>
-        names.filter(name => wording.test(name.toLowerCase())),
-      )
-      .at(0) ?? null;
+export function effectiveReasonMapping(
+  available: readonly string[],
+  chosen?: ReasonMapping,
+): ReasonMapping {
+  function nameFor(reason: Reason) {
+    const matches = chosen?.[reason]
+      ? available.filter(name => name === chosen[reason])
+      : WORDINGS[reason].flatMap(wording =>
+          available.filter(name => wording.test(name)),
+        );
+    return matches[0] ?? null;
+  }
   return {
-    damaged: match(WORDINGS.damaged),
-    theft: match(WORDINGS.theft),
-    miscount: match(WORDINGS.miscount),
-    sample: match(WORDINGS.sample),
-    other: match(WORDINGS.other),
+    damaged: nameFor('damaged'),
+    theft: nameFor('theft'),
+    miscount: nameFor('miscount'),
+    sample: nameFor('sample'),
+    other: nameFor('other'),
   };
 }

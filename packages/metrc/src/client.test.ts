@@ -34,7 +34,7 @@ async function setUp({ packages = 2, ...settings } = {}) {
       id: `${n}`,
       license: 'L-1',
       label: label(n),
-      item: 'Gummies',
+      itemName: 'Gummies',
       unit: 'Each',
       quantity: 10,
     });

@@ -43,13 +43,22 @@ export class MetrcClient {
     return reasons.map(reason => reason.Name);
   }
 
-  /** Fails as `unauthorized` for a tag that the licence does not hold. */
-  package(licenseNumber: string, label: string) {
-    return this.#read(
-      `/packages/v2/${encodeURIComponent(label)}`,
-      { licenseNumber },
-      packageSchema,
-    );
+  async package(licenseNumber: string, label: string) {
+    try {
+      return await this.#read(
+        `/packages/v2/${encodeURIComponent(label)}`,
+        { licenseNumber },
+        packageSchema,
+      );
+    } catch (error) {
+      // Metrc gives the same answer for another licence's tag as for a bad key.
+      throw error instanceof MetrcError && error.failure === 'unauthorized'
+        ? new MetrcError(
+            'unauthorized',
+            `Metrc has no package ${label} under licence ${licenseNumber}, or denied the keys access to it.`,
+          )
+        : error;
+    }
   }
 
   /**

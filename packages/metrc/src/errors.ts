@@ -27,6 +27,11 @@ export class MetrcError extends Error {
   ) {
     super(message);
   }
+
+  /** Whether a write that failed so may still have changed something. */
+  get mayHaveApplied() {
+    return this.failure === 'uncertain' || this.failure === 'invalidRows';
+  }
 }
 
 const MAX_MESSAGE = 300;

@@ -3,9 +3,10 @@ import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
-import { describeIssue } from '@dispensary/domain';
+import { describeIssue, normalizeAddress } from '@dispensary/domain';
 
 import { type Config, defaultConfig } from '../config';
+import { defaultRegulatorConfig } from '../regulator/config';
 import { SECRET_KEY_PATTERN, storedSecretKey } from './secretKey';
 
 const defaults = defaultConfig();
@@ -50,6 +51,16 @@ const settingsSchema = z.object({
   REQUESTS_PER_MINUTE: wholeNumber(100, 100_000_000)
     .default(defaults.requestsPerMinute)
     .describe('limit for each device'),
+  METRC_ADDRESSES: z
+    .string()
+    .optional()
+    .describe('regulator addresses to allow besides Metrc’s own'),
+  METRC_SETTLE_SECONDS: wholeNumber(1, 86_400)
+    .optional()
+    .describe('wait for a push whose answer was lost (default: 300)'),
+  METRC_TIMEOUT_SECONDS: wholeNumber(1, 600)
+    .optional()
+    .describe('limit for one call to the regulator (default: 30)'),
   LOG_LEVEL: z
     .enum(
       ['info', 'warn', 'error', 'silent'],
@@ -62,7 +73,7 @@ const settingsSchema = z.object({
 export const settingsHelp = Object.entries(settingsSchema.shape)
   .map(([name, schema]) => {
     const fallback = schema.parse(undefined);
-    return `  ${name.padEnd(21)}${schema.description}${fallback ? ` (default: ${fallback})` : ''}`;
+    return `  ${name.padEnd(23)}${schema.description}${fallback ? ` (default: ${fallback})` : ''}`;
   })
   .join('\n');
 
@@ -73,6 +84,8 @@ function readTls(cert: string | undefined, key: string | undefined) {
   return undefined;
 }
 
+const toMs = (seconds?: number) => seconds && seconds * 1000;
+
 export function readConfig({ demo = false, logLevel = 'warn' } = {}) {
   const given = Object.entries(process.env).filter(([, value]) => value);
   const { data: settings, error } = settingsSchema.safeParse(
@@ -80,6 +93,7 @@ export function readConfig({ demo = false, logLevel = 'warn' } = {}) {
   );
   if (error) throw new Error(error.issues.map(describeIssue).join('\n'));
 
+  const regulator = defaultRegulatorConfig(demo);
   const dataDir = resolve(settings.DATA_DIR, demo ? 'demo' : '');
   return {
     ...defaults,
@@ -93,6 +107,12 @@ export function readConfig({ demo = false, logLevel = 'warn' } = {}) {
       settings.SECRET_KEY ?? storedSecretKey(dataDir),
       'hex',
     ),
+    regulator: {
+      extraAddresses:
+        settings.METRC_ADDRESSES?.split(',').map(normalizeAddress) ?? [],
+      settleMs: toMs(settings.METRC_SETTLE_SECONDS) ?? regulator.settleMs,
+      timeoutMs: toMs(settings.METRC_TIMEOUT_SECONDS) ?? regulator.timeoutMs,
+    },
     trustProxy: settings.TRUST_PROXY,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     logLevel: settings.LOG_LEVEL ?? logLevel,

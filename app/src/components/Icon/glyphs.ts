@@ -17,6 +17,7 @@ export const glyphs = {
   conceal: 'eye-off-outline',
   cost: 'currency-usd',
   delete: 'trash-can-outline',
+  demo: 'flask',
   discrepancy: 'plus-minus-variant',
   done: 'check-circle',
   download: 'tray-arrow-down',

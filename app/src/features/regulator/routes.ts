@@ -1,9 +1,44 @@
 import type { Screens } from '@/navigation';
 
+import { DemoToolsScreen } from './screens/DemoToolsScreen';
+import { OwnRegulatorKeyScreen } from './screens/OwnRegulatorKeyScreen';
+import { RegulatorConnectionScreen } from './screens/RegulatorConnectionScreen';
+import { RegulatorReasonsScreen } from './screens/RegulatorReasonsScreen';
+import { RegulatorSettingsScreen } from './screens/RegulatorSettingsScreen';
+
 declare module '@/navigation/types' {
   interface RouteParams {
     RegulatorSettings: undefined;
+    RegulatorConnection: undefined;
+    RegulatorReasons: { locationId: string };
+    OwnRegulatorKey: undefined;
+    DemoTools: undefined;
   }
 }
 
-export const screens: Screens = {};
+export const screens: Screens = {
+  RegulatorSettings: {
+    component: RegulatorSettingsScreen,
+    path: 'admin/metrc',
+  },
+  RegulatorConnection: {
+    component: RegulatorConnectionScreen,
+    path: 'admin/metrc/connection',
+    presentation: 'modal',
+  },
+  RegulatorReasons: {
+    component: RegulatorReasonsScreen,
+    path: 'admin/metrc/reasons/:locationId',
+    presentation: 'modal',
+  },
+  OwnRegulatorKey: {
+    component: OwnRegulatorKeyScreen,
+    path: 'settings/metrc-key',
+    tab: 'Settings',
+  },
+  DemoTools: {
+    component: DemoToolsScreen,
+    path: 'settings/demo',
+    tab: 'Settings',
+  },
+};

@@ -2,6 +2,7 @@ import { describeRole, hasAccess } from '@dispensary/domain';
 
 import { Group, Row, Screen, SwitchRow } from '@/components';
 import { useLocation, useUser } from '@/data';
+import { RegulatorSettingsGroup } from '@/features/regulator';
 import { useSignOut } from '@/features/session/useSignOut';
 import { useNotificationSetting, useSyncSummary } from '@/features/sync';
 import { navigate } from '@/navigation';
@@ -65,6 +66,7 @@ export function SettingsScreen() {
           />
         </Group>
       )}
+      <RegulatorSettingsGroup />
       <Group>
         <Row
           icon="signOut"

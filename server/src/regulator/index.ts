@@ -1,0 +1,3 @@
+export { hasRegulator } from './connection';
+export { readRegulatorQuantities } from './quantities';
+export { cancelUnsentPushes, queuePushes } from './queue';
