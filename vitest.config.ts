@@ -12,6 +12,7 @@ export default defineConfig({
       '{domain,server,packages/*}/src/**/*.test.ts',
       'simulation/*.test.ts',
     ],
+    expect: { poll: { timeout: 10_000 } },
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -24,6 +24,8 @@ export class Client {
   session?: UserSession;
   readonly sessionChanged = new Signal();
   readonly toOtherTabs = new Signal<TabMessage>();
+  /** In memory only: a signed-out token must not stay on disk. */
+  private readonly unrevoked = new Set<string>();
   private readonly stopFollowing: () => void;
 
   /** Rejects, having written nothing, if the saved session cannot be read. */
@@ -37,7 +39,9 @@ export class Client {
     this.followStore();
     device.reachability.checked.subscribe(({ online, changed }) => {
       if (changed) this.session?.abortBackgroundCalls();
-      if (online) void this.session?.resume(changed);
+      if (!online) return;
+      void this.session?.resume(changed);
+      for (const token of this.unrevoked) void this.revoke(token);
     });
     void device.reachability.check();
   }
@@ -70,7 +74,7 @@ export class Client {
   readonly signOut = async () => {
     const { session, device } = this;
     if (!session) return;
-    void toResult(device.connect(session.token)(api.signOut, {}));
+    void this.revoke(session.token);
     device.log.scoped('session').info('Signed out');
     device.store.dispatch(signedOut());
     this.toOtherTabs.emit({ event: 'signedOut', userId: session.userId });
@@ -107,6 +111,14 @@ export class Client {
     this.device.reachability.stop();
     this.device.store.dispatch(queries.util.resetApiState());
     await this.session?.close();
+  }
+
+  private async revoke(token: string) {
+    this.unrevoked.add(token);
+    const { error } = await toResult(
+      this.device.connect(token)(api.signOut, {}),
+    );
+    if (!error || error.status === 401) this.unrevoked.delete(token);
   }
 
   private followStore() {
