@@ -96,7 +96,7 @@ export function standingEntries(entries: readonly CountEntry[]) {
   }
   for (const line of byLine.values())
     if (line.length > 1) line.sort(inCountOrder);
-  return { byLine, lineIdByUnit };
+  return { byLine, lineIdByUnit, links };
 }
 
 /** Of two scans of one unit, the one that found its package counts, or else the first. */

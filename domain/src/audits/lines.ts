@@ -73,12 +73,28 @@ const countsOf = (pkg: Package | undefined, entries: Entries) =>
     pkg?.unitOfMeasure === 'gram' ? entry => entry.kind === 'total' : isCount,
   );
 
-/** "Missing" holds only while nobody has counted the package, or seen it since. */
-function missingMark(entries: Entries) {
+const movedSince = ({ countedAt }: CountEntry, changes: Changes) =>
+  changes.some(
+    ({ kind, occurredAt }) => kind === 'move' && occurredAt >= countedAt,
+  );
+
+/** The book does not have the package in the room where the entry was made. */
+const isElsewhere = (pkg: Package, { roomId }: CountEntry) =>
+  roomId !== null &&
+  roomId !== pkg.roomId &&
+  !pkg.alsoInRoomIds.includes(roomId);
+
+/** C3, C8: "missing" lapses if the package is seen, or turns out to have changed rooms. */
+function missingMark(
+  pkg: Package | undefined,
+  entries: Entries,
+  changes: Changes,
+) {
   const last = entries.findLast(
     ({ kind }) => kind === 'missing' || kind === 'seen',
   );
-  return last?.kind === 'missing' ? [last] : [];
+  if (!pkg || last?.kind !== 'missing') return [];
+  return movedSince(last, changes) || isElsewhere(pkg, last) ? [] : [last];
 }
 
 function owedRooms(pkg: Package, counts: CountEntry[]) {
@@ -93,14 +109,11 @@ function wrongRoom(pkg: Package, entries: Entries, changes: Changes) {
   const sighting = entries.findLast(
     entry => isCount(entry) || entry.kind === 'seen',
   );
-  if (!sighting?.roomId || sighting.roomId === pkg.roomId) return null;
-  const movedSince = changes.some(
-    ({ kind, occurredAt }) =>
-      kind === 'move' && occurredAt >= sighting.countedAt,
-  );
-  return movedSince || pkg.alsoInRoomIds.includes(sighting.roomId)
-    ? null
-    : sighting.roomId;
+  return sighting &&
+    isElsewhere(pkg, sighting) &&
+    !movedSince(sighting, changes)
+    ? sighting.roomId
+    : null;
 }
 
 /** `pkg` is undefined once the package has left this location. */
@@ -118,7 +131,7 @@ export function packageLine(
   line.changed = changes.length > 0;
 
   const found = countsOf(pkg, entries);
-  const counts = found.length > 0 ? found : missingMark(entries);
+  const counts = found.length > 0 ? found : missingMark(pkg, entries, changes);
   const count =
     counts.length > 0 &&
     countShelf(counts, entries, changes, placeOfCount(pkg));

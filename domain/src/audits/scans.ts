@@ -80,7 +80,8 @@ export function planScan(
   chosen?: Package,
 ): ScanPlan {
   const found = matchCode(code, tally.stock);
-  const match = chosen ? { ...found, packages: [chosen] } : found;
+  const meant = chosen ?? tally.linkedPackage(found.code);
+  const match = meant ? { ...found, packages: [meant] } : found;
   const draft = draftOfScan(match, tally.covers);
   const lineId = lineIdOf(draft);
   const countedOn = draft.unitId ? tally.lineIdOfUnit(draft.unitId) : undefined;
@@ -94,7 +95,7 @@ export function planScan(
 
   if (countedOn && tally.line(countedOn)?.packageId)
     return { outcome: 'repeat', lineId: countedOn };
-  if (match.kind === 'unknown')
+  if (match.packages.length === 0)
     return { outcome: 'unknown', lineId, draft: isNews ? draft : undefined };
   if (!draft.packageId && (!draft.productId || draft.kind === 'seen')) {
     return {

@@ -2,7 +2,7 @@ import type { Package } from '../catalog/records';
 import type { StockIndex } from '../codes/stockIndex';
 import { groupBy } from '../collections';
 import { type Counter, countersOf, linesEditedAfterFinish } from './counters';
-import { isCount, standingEntries } from './entries';
+import { isCount, standingEntries, unmatchedLineId } from './entries';
 import {
   isCounted,
   isOutstanding,
@@ -77,7 +77,11 @@ export class Tally {
 
     const reusable = previous?.audit.id === audit.id ? previous : undefined;
     for (const pkg of stock.packages) {
-      if (pkg.status === 'active' && this.covers(pkg))
+      // A recount may be of a package that the first count found empty.
+      const isExpected =
+        pkg.status === 'active' ||
+        (pkg.status === 'depleted' && audit.kind === 'recount');
+      if (isExpected && this.covers(pkg))
         this.derivePackage(pkg.id, pkg, reusable);
     }
     const productIds: string[] = [];
@@ -124,6 +128,11 @@ export class Tally {
   /** C5: the line that has already counted this unit. */
   lineIdOfUnit(unitId: string) {
     return this.standing.lineIdByUnit.get(unitId);
+  }
+
+  /** C8: the package that someone has said an unknown code belongs to. */
+  linkedPackage(code: string) {
+    return this.stock.get(this.standing.links.get(unmatchedLineId(code)) ?? '');
   }
 
   /** C4: the packages behind a product line, with any that sold out during the audit. */

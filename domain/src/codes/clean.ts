@@ -1,7 +1,9 @@
 export const MAX_CODE_LENGTH = 500;
 
 const isPrintable = (character: string) =>
-  character >= ' ' && character !== '\x7f';
+  character >= ' ' &&
+  character !== '\x7f' &&
+  !/^[\uD800-\uDFFF]$/.test(character);
 
 /** What a scanner may put first to name the kind of barcode, such as "]C1". */
 const SYMBOLOGY_PREFIX = /^\][A-Za-z][0-9A-Za-z]/;
