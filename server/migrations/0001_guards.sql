@@ -185,3 +185,26 @@ FOR EACH STATEMENT EXECUTE FUNCTION guard_discrepancies();
 --> statement-breakpoint
 CREATE TRIGGER guard_reversals AFTER INSERT ON discrepancies FOR EACH ROW
 WHEN (new.reverses_id IS NOT NULL AND current_actor_id() IS NOT NULL) EXECUTE FUNCTION guard_reversal();
+--> statement-breakpoint
+-- P1. The server itself may only follow up a push that an approver asked for (P3).
+CREATE FUNCTION guard_push_requests() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  actor text := current_actor_id();
+  allowed uuid[] := approver_location_ids();
+BEGIN
+  IF actor IS NOT NULL AND EXISTS (
+    SELECT FROM new_rows asked
+    WHERE (SELECT status FROM discrepancies WHERE id = asked.discrepancy_id) IS DISTINCT FROM 'approved'
+      OR CASE actor
+        WHEN 'system' THEN NOT EXISTS (
+          SELECT FROM push_attempts WHERE discrepancy_id = asked.discrepancy_id AND sequence < asked.sequence)
+        ELSE requested_by::text <> actor OR location_id <> ALL (allowed)
+      END)
+  THEN
+    RAISE insufficient_privilege USING MESSAGE = 'Only an approver can ask for a push, of an approved discrepancy';
+  END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER guard_requests AFTER INSERT ON push_attempts REFERENCING NEW TABLE AS new_rows
+FOR EACH STATEMENT EXECUTE FUNCTION guard_push_requests();

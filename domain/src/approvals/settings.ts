@@ -70,8 +70,11 @@ export const editRules = (
   settings: { ...rules.settings, ...edit.settings },
 });
 
-export type LocationRules = RuleSettings &
-  Pick<ApprovalRules, 'autoApproveUnits' | 'pushRequired'>;
+export const locationRulesSchema = ruleSettingsSchema.extend(
+  approvalRulesSchema.pick({ autoApproveUnits: true, pushRequired: true })
+    .shape,
+);
+export type LocationRules = z.infer<typeof locationRulesSchema>;
 
 /** The rules in force at one location; with none, the organization's own. */
 export const rulesAt = (
@@ -82,6 +85,28 @@ export const rulesAt = (
   ...settings,
   ...(locationId === null ? {} : overrides[locationId]),
 });
+
+/**
+ * The edit after which `rulesAt` gives the wanted rules. A location overrides
+ * only the settings in which it differs from the organization.
+ */
+export function editFor(
+  rules: ApprovalRules,
+  locationId: string | null,
+  { autoApproveUnits, pushRequired, ...settings }: LocationRules,
+): RulesEdit {
+  if (locationId === null) return { autoApproveUnits, pushRequired, settings };
+  const comparable = (value: unknown) => JSON.stringify([value].flat().sort());
+  const own = ruleSettingsSchema
+    .keyof()
+    .options.filter(
+      name => comparable(settings[name]) !== comparable(rules.settings[name]),
+    )
+    .map(name => [name, settings[name]]);
+  const { [locationId]: _replaced, ...overrides } = rules.overrides;
+  if (own.length > 0) overrides[locationId] = Object.fromEntries(own);
+  return { overrides };
+}
 
 export const ruleChangeSchema = z.object({
   id: z.number(),

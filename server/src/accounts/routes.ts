@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { api } from '@dispensary/domain';
 
+import { updateRules } from '../approvals/rules';
 import { locationRecords } from '../catalog/locations';
 import { anyOf } from '../db/bulk';
 import { locations, organizations, users } from '../db/schema';
@@ -34,9 +35,13 @@ export const accountsRoutes = [
   route(api.getOrganization, getOrganization),
   route(api.updateOrganization, async (work, { body }) => {
     const id = work.actor.orgId;
+    const { autoApproveUnits, ...details } = body;
+    if (autoApproveUnits !== undefined) {
+      await updateRules(work, { autoApproveUnits });
+    }
     await work.tx
       .update(organizations)
-      .set({ id, ...body })
+      .set({ id, ...details })
       .where(eq(organizations.id, id));
     work.afterCommit(() => work.services.live.organizationChanged(id));
     return getOrganization(work);

@@ -21,8 +21,10 @@ import {
 import { anyOf, readMany } from '../db/bulk';
 import { found } from '../db/records';
 import { discrepancies, packages } from '../db/schema';
+import { queuePushes } from '../regulator/queue';
 import type { Work } from '../work';
 import { discrepancyRecords } from './discrepancyRecords';
+import { withRecount } from './recounts';
 import { readRules } from './rules';
 import { saveDiscrepancies } from './saveDiscrepancies';
 import { signatureOf } from './signature';
@@ -60,14 +62,24 @@ async function actOn(
       work,
       and(selected, eq(discrepancies.locationId, locationId)),
     );
-    const { decide } = await prepare(locationId, stored);
+    const { decide, recount, push } = await prepare(locationId, stored);
     const changed = stored.flatMap(discrepancy => {
       const outcome = decide(discrepancy);
       outcomes.set(discrepancy.id, outcome);
       return 'code' in outcome ? [] : outcome;
     });
-    const saved = await saveDiscrepancies(work, locationId, stored, changed);
-    for (const discrepancy of saved) outcomes.set(discrepancy.id, discrepancy);
+    const saved = await saveDiscrepancies(
+      work,
+      locationId,
+      stored,
+      recount ? await withRecount(work, locationId, changed) : changed,
+    );
+    const approvedIds = saved
+      .filter(({ status }) => status === 'approved')
+      .map(({ id }) => id);
+    const queued = push ? await queuePushes(work, locationId, approvedIds) : [];
+    for (const discrepancy of [...saved, ...queued])
+      outcomes.set(discrepancy.id, discrepancy);
   }
   return outcomes;
 }

@@ -14,6 +14,7 @@ import { found } from '../db/records';
 import { discrepancies, submittedCounts } from '../db/schema';
 import { postEntries, type Posting } from '../ledger/postEntries';
 import { readPackagesById } from '../ledger/readPackages';
+import { cancelUnsentPushes } from '../regulator/queue';
 import type { Work } from '../work';
 import { discrepancyRecords } from './discrepancyRecords';
 import { readRuleContext } from './rules';
@@ -132,7 +133,9 @@ export async function postMovements(
       reversalsFor(history?.approved ?? [], accepted),
     )
     .map(({ original }) => original.id);
-  const unsentIds = new Set(reversedIds);
+  const unsentIds = new Set(
+    await cancelUnsentPushes(work, locationId, reversedIds),
+  );
   // Cancelling has changed their push fields.
   const cancelled = indexById(
     await discrepancyRecords.where(

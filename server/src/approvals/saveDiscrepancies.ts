@@ -1,4 +1,4 @@
-import { and } from 'drizzle-orm';
+import { and, eq, notExists } from 'drizzle-orm';
 
 import {
   type Discrepancy,
@@ -43,6 +43,17 @@ async function markRejectedCounts({ tx }: Work, saved: Discrepancy[]) {
   const ids = saved.flatMap(rejectedCountIds);
   if (ids.length === 0) return;
   const packageIds = saved.map(({ packageId }) => packageId);
+  // A count stays in force while an earlier difference of its own is approved.
+  const approved = tx
+    .select({ id: discrepancies.id })
+    .from(discrepancies)
+    .where(
+      and(
+        eq(discrepancies.packageId, submittedCounts.packageId),
+        eq(discrepancies.countId, submittedCounts.id),
+        eq(discrepancies.status, 'approved'),
+      ),
+    );
   await tx
     .update(submittedCounts)
     .set({ rejected: true })
@@ -50,6 +61,7 @@ async function markRejectedCounts({ tx }: Work, saved: Discrepancy[]) {
       and(
         anyOf(submittedCounts.packageId, packageIds),
         anyOf(submittedCounts.id, ids),
+        notExists(approved),
       ),
     );
 }
