@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { entryDrafts } from '@dispensary/domain';
 
-import { storeDay } from './counting';
+import { storeDay } from './storeDay';
 
 const SPECS = [
   { quantity: 12 },

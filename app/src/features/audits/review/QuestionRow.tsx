@@ -51,7 +51,7 @@ function unconfirmedProps({ line, review }: LineProps) {
     explanation: `Stock moved while this was being counted. Was it counted first? If so: ${describeCarry(line, identityOf({ line, review }).unit)}.`,
     actions: [
       { label: 'Counted first', onPress: answer(true) },
-      { label: 'Moved first', onPress: answer(false) },
+      { label: 'Not counted first', onPress: answer(false) },
       { label: 'Recount', onPress: () => review.recount(line) },
     ],
   };

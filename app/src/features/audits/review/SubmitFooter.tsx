@@ -27,14 +27,12 @@ export function SubmitFooter({
   const isPutRight =
     (error?.code === 'reason_owed' && unexplained === 0) ||
     (error?.code === 'question_owed' && questions === 0);
-  const hint =
-    offlineReason ??
-    joinDetails(
-      questions > 0 && `${questions} to decide`,
-      unexplained > 0 &&
-        countOf(unexplained, 'needs a reason', 'need a reason'),
-      outstanding > 0 && `${outstanding.toLocaleString('en-US')} not counted`,
-    );
+  const hint = joinDetails(
+    questions > 0 && `${questions} to decide`,
+    unexplained > 0 && countOf(unexplained, 'needs a reason', 'need a reason'),
+    outstanding > 0 && `${outstanding.toLocaleString('en-US')} not counted`,
+    offlineReason,
+  );
 
   return (
     <>
