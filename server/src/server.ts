@@ -3,11 +3,20 @@ import { createApp } from './http/app';
 import { createListener } from './http/listener';
 import type { Route } from './http/route';
 import { routes } from './routes';
-import { openServices } from './services';
+import { openServices, type Services } from './services';
 import { admitDevices } from './sync/admitDevices';
 
-export async function startServer(config: Config, extraRoutes: Route[] = []) {
+/** `prepare` runs before the first request or push. */
+export async function startServer(
+  config: Config,
+  extraRoutes: Route[] = [],
+  prepare?: (services: Services) => Promise<void>,
+) {
   const { services, close: closeServices } = await openServices(config);
+  await prepare?.(services).catch(async error => {
+    await closeServices();
+    throw error;
+  });
 
   const listener = createListener(
     config,

@@ -1,4 +1,4 @@
-function hasCheckDigit(digits: string) {
+export function hasCheckDigit(digits: string) {
   const weighted = [...digits]
     .reverse()
     .reduce(

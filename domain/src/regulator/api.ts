@@ -178,7 +178,7 @@ export const demoApi = {
   getStandIn: endpoint({
     method: 'GET',
     path: '/demo/regulator',
-    summary: 'Get how the stand-in treats this organization',
+    summary: 'Get the stand-in’s mode',
     access: 'member',
     response: standInStateSchema,
   }),

@@ -8,9 +8,25 @@ export interface RegulatorUnit {
   size: number;
 }
 
+const EACH: RegulatorUnit = {
+  name: 'Each',
+  abbreviation: 'ea',
+  measures: 'each',
+  size: 1,
+};
+const GRAMS: RegulatorUnit = {
+  name: 'Grams',
+  abbreviation: 'g',
+  measures: 'gram',
+  size: 1,
+};
+
+export const defaultRegulatorUnit = (unit: UnitOfMeasure) =>
+  unit === 'gram' ? GRAMS : EACH;
+
 export const REGULATOR_UNITS: readonly RegulatorUnit[] = [
-  { name: 'Each', abbreviation: 'ea', measures: 'each', size: 1 },
-  { name: 'Grams', abbreviation: 'g', measures: 'gram', size: 1 },
+  EACH,
+  GRAMS,
   { name: 'Milligrams', abbreviation: 'mg', measures: 'gram', size: 0.001 },
   { name: 'Kilograms', abbreviation: 'kg', measures: 'gram', size: 1000 },
   { name: 'Ounces', abbreviation: 'oz', measures: 'gram', size: 28.349523125 },

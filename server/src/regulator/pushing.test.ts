@@ -467,6 +467,8 @@ describe('A3: a sale reported late', () => {
     await push(store, adjustment);
     await resolve(store, adjustment, 'sendDifference');
     await sell(store, adjustment, 3, 5);
+    // The regulator already had this sale, and does not hear of it twice.
+    await regulator.shift(adjustment, 3);
     await pushAll(store, (await store.manager.get('/discrepancies')).items);
     expect(await regulator.quantityOf(adjustment)).toBe(6);
   });
