@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { addTestStore } from '../server/test/testStore';
 import { countsOnServer, failing, idsOf, test } from './support/deviceTest';
 import { expireToken, newSession } from './support/sessions';
-import { sendToServer } from './support/TestDevice';
+import { networkError, sendToServer } from './support/TestDevice';
 
 async function countOffline(phone, pkg) {
   await phone.goOffline();
@@ -284,6 +284,24 @@ test.for([
   for (let tries = 0; tries < 6; tries++)
     await phone.session.sender.flush().catch(() => {});
   expect(phone.outbox.all()).toMatchObject([{ state }]);
+});
+
+test('a request that keeps failing while the server answers waits for its backoff', async ({
+  newDevice,
+  store,
+}) => {
+  const phone = newDevice({ schedule: () => () => {} });
+  await phone.signIn(store.associate, store.locationId);
+  let tries = 0;
+  phone.send = request => {
+    if (request.method === 'get') return sendToServer(request);
+    tries++;
+    return Promise.reject(networkError());
+  };
+  await phone.startAudit();
+  await expect.poll(() => tries).toBeGreaterThan(0);
+  for (let trips = 0; trips < 10; trips++) await phone.workspace.sync();
+  expect(tries).toBe(1);
 });
 
 test.for([-1, 1])(

@@ -1,3 +1,4 @@
+import { clockMeasured } from '@/features/session/deviceSlice';
 import { Log } from '@/logger';
 import type { AppStore } from '@/redux/store';
 
@@ -17,10 +18,10 @@ export class Device {
     readonly store: AppStore,
   ) {
     this.log = new Log(platform.openStorage('log'), platform.now);
-    this.clock = new ServerClock(
-      platform.now,
-      () => store.getState().device.clockOffsetMs,
-    );
+    this.clock = new ServerClock(platform.now, {
+      get: () => store.getState().device.clockOffsetMs,
+      set: offsetMs => store.dispatch(clockMeasured(offsetMs)),
+    });
     this.reachability = new Reachability(this);
   }
 

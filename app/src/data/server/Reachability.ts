@@ -1,6 +1,5 @@
 import { api } from '@dispensary/domain';
 
-import { clockMeasured } from '@/features/session/deviceSlice';
 import { syncChanged } from '@/features/sync/slice';
 
 import type { Device } from '../Device';
@@ -9,30 +8,43 @@ import { Signal } from '../Signal';
 import { coalesced } from '../tasks';
 import { toResult } from './ApiFailure';
 import { createCall } from './http';
-import { refineOffset } from './ServerClock';
 
 const HEARTBEAT_MS = 15_000;
 const PROBE_TIMEOUT_MS = 8_000;
 
 /** "Online" means that our own server answers, whatever the network claims. */
 export class Reachability {
-  /** Fires after every check, with its outcome. */
+  /** Fires after each heartbeat or requested check, and whenever the state changes. */
   readonly checked = new Signal<{ online: boolean; changed: boolean }>();
   private readonly timer: Timer;
   private failures = 0;
+  private isRequested = false;
   private stopped = false;
 
   constructor(private readonly device: Device) {
     this.timer = new Timer(device.platform);
   }
 
-  readonly check = coalesced(async () => {
+  readonly check = () => {
+    this.isRequested = true;
+    return this.run();
+  };
+
+  /** Checks at once if a call's outcome contradicts what is shown. */
+  observe(online: boolean) {
+    if (this.device.store.getState().sync.online !== online) void this.run();
+  }
+
+  private readonly run = coalesced(async () => {
     if (this.stopped || !this.device.serverUrl) return;
     const online = await this.probe(this.device.serverUrl);
     if (this.stopped) return;
 
     const { store, log } = this.device;
     const changed = store.getState().sync.online !== online;
+    // Otherwise a call that always fails would be retried without any pause.
+    if (!changed && !this.isRequested) return;
+    this.isRequested = false;
     if (changed) {
       log.scoped('connection').info(online ? 'Online' : 'Offline');
       store.dispatch(syncChanged({ online }));
@@ -45,11 +57,6 @@ export class Reachability {
     this.checked.emit({ online, changed });
   });
 
-  /** Checks at once if a call's outcome contradicts what is shown. */
-  observe(online: boolean) {
-    if (this.device.store.getState().sync.online !== online) void this.check();
-  }
-
   stop() {
     this.stopped = true;
     this.timer.clear();
@@ -57,8 +64,8 @@ export class Reachability {
 
   /** Asks whether our server is at the address, and reads its clock. */
   async probe(serverUrl: string) {
-    const { platform, store } = this.device;
-    const sentAt = platform.now();
+    const { platform, clock } = this.device;
+    const sentAt = clock.readDevice();
     const { data } = await toResult(
       createCall({ serverUrl }, platform.httpAdapter)(
         api.health,
@@ -72,10 +79,7 @@ export class Reachability {
     )
       return false;
 
-    const serverTime = Date.parse(data.time);
-    const sample = { sentAt, receivedAt: platform.now(), serverTime };
-    const { clockOffsetMs } = store.getState().device;
-    store.dispatch(clockMeasured(refineOffset(clockOffsetMs, sample)));
+    clock.measure(sentAt, Date.parse(data.time));
     return true;
   }
 }

@@ -57,7 +57,11 @@ export const openSocketChannel: OpenChannel = (target, listener) => {
   };
 
   socket.on('connect', join);
-  socket.on('disconnect', onLost);
+  socket.on('disconnect', reason => {
+    onLost();
+    // The server does this when access changes, to have it checked afresh.
+    if (reason === 'io server disconnect') socket.connect();
+  });
   socket.on('connect_error', onLost);
   socket.on('account.updated', listener.accessChanged);
   socket.on('location.advanced', listener.advanced);

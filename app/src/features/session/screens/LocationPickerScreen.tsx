@@ -56,6 +56,7 @@ export function LocationPickerScreen() {
 
   return (
     <Screen
+      width="narrow"
       title="Choose a location"
       subtitle={organization.name}
       search={

@@ -25,7 +25,7 @@ export function SignInScreen() {
   const health = useApiQuery(api.health, {}, { skip: !hasServer }).data;
 
   return (
-    <Screen title="Sign in" subtitle="Dispensary Inventory">
+    <Screen width="narrow" title="Sign in" subtitle="Dispensary Inventory">
       {health?.needsSetup && (
         <Banner
           title="This server is new"
