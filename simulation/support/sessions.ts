@@ -8,9 +8,13 @@ import { sessions } from '../../server/src/db/schema';
 export const newSession = ({ services }, { user }) =>
   startSession(services, services.database.db, user);
 
-export async function expireToken({ services }, token) {
-  await services.database.db
-    .update(sessions)
-    .set({ expiresAt: new Date(Date.now() - 1000).toISOString() })
-    .where(eq(sessions.tokenHash, hashToken(token)));
+async function expire({ services }, which) {
+  const expiresAt = new Date(Date.now() - 1000).toISOString();
+  await services.database.db.update(sessions).set({ expiresAt }).where(which);
 }
+
+export const expireToken = (server, token) =>
+  expire(server, eq(sessions.tokenHash, hashToken(token)));
+
+export const expireSessionsOf = (server, { user }) =>
+  expire(server, eq(sessions.userId, user.id));

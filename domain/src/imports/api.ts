@@ -51,7 +51,8 @@ export const importsApi = {
     path: '/imports',
     summary: 'Read a stock file and preview what it would change',
     access: 'manager',
-    query: uploadQuerySchema,
+    // When the file was saved is the first guess at the time of the export.
+    query: uploadQuerySchema.extend({ savedAt: timeSchema.optional() }),
     body: 'file',
     response: importPreviewSchema,
   }),

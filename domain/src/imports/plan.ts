@@ -26,6 +26,7 @@ import { inRowOrder, nameKey, problemWith, type StockRow } from './stockRows';
 import { KEPT_BY, unitConflict } from './units';
 
 const NEW_PACKAGES_SHOWN = 200;
+const NEW_ROOMS_SHOWN = 30;
 const NOTHING_SINCE: BookSinceExport = { later: 0, adjustments: [] };
 
 export interface ImportBook {
@@ -215,7 +216,10 @@ export function planImport(
     },
     newProductCount: catalog.newProducts.length,
     changedProductCount: catalog.changedProducts.length,
-    newRooms: listed(catalog.newRooms.map(room => room.name)),
+    newRooms: listed(
+      catalog.newRooms.map(room => room.name),
+      NEW_ROOMS_SHOWN,
+    ),
     matchingCount: compared.matching.length,
     enrichedCount,
     outdatedCount: compared.outdatedCount,

@@ -12,6 +12,7 @@ export const transferLineSchema = z.object({
   /** The package that the sender chose. */
   sourcePackageId: idSchema,
   sourceTag: z.string(),
+  fromRoomId: idSchema.nullable(),
   /** The fresh tag that the sender gave a split. */
   newTag: z.string().nullable(),
   productName: z.string(),

@@ -13,6 +13,7 @@ export function textOf(cell: Cell): string {
   return cell
     .replace(/[\u200B\u200E\u200F\uFEFF\p{Cs}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\uFF01-\uFF5E]/g, wide => wide.normalize('NFKC'))
     .trim()
     .replace(/^="(.*)"$/, (_, inner: string) => inner.replaceAll('""', '"'))
     .replace(/^'(?=[=+\-@]|[\dA-Z]{6,}$|[\d.,]+$)/, '')

@@ -20,6 +20,7 @@ test.each([
   ['01/31/2026 12:05 am PST', '2026-01-31T08:05:00.000Z'],
   ['31.01.2026 14:05', '2026-01-31T21:05:00.000Z'],
   ['"Feb 3, 2026 2:05 PM"', '2026-02-03T21:05:00.000Z'],
+  ['46053.5', '2026-01-31T19:00:00.000Z'],
   ['3-Feb-2026 14:05', '2026-02-03T21:05:00.000Z'],
 ])('%s in Denver is %s', async (time, at) => {
   expect((await read(sales(`1,${time}`))).rows).toMatchObject([{ at }]);
@@ -62,6 +63,16 @@ test('kinds and signs give sales, returns and deliveries', async () => {
     'return 2',
     'return 2',
     'delivery 2',
+  ]);
+});
+
+test('a voided sale is not taken for a sale', async () => {
+  const line = `${TAG},1,2026-01-31 10:00`;
+  const { problems } = await read(
+    `Tag,Quantity,Date,Order Status\n${line},Complete\n${line},Voided`,
+  );
+  expect(problems).toMatchObject([
+    { row: 3, message: 'The sale is marked “Voided”' },
   ]);
 });
 

@@ -14,6 +14,8 @@ import { amountReader, readUnit } from './numbers';
 import { nothingUsable, openTable, readRows } from './table';
 import { timeReader } from './times';
 
+const NOT_SOLD = /void|cancel|deleted|declined|pending/i;
+
 export interface SalesFileOptions extends MappingOptions {
   timeZone: string;
 }
@@ -44,6 +46,9 @@ export async function readSalesFile(
   const table = await openTable('sales', bytes, options);
   const readAmount = amountReader(table);
   const readTime = timeReader(table, options.timeZone);
+  const statusColumns = table.headers
+    .filter(header => /status/i.test(header))
+    .flatMap(header => table.indexOf(header) ?? []);
   const occurrences = new Map<string, number>();
   const rowsById = new Map<string, number>();
   let roundedCount = 0;
@@ -57,6 +62,10 @@ export async function readSalesFile(
   }
 
   const file = readRows(table, (cells, row, tag): SalesRow => {
+    const status = statusColumns
+      .map(index => textOf(cells[index]))
+      .find(text => NOT_SOLD.test(text));
+    if (status) throw new RowFault(`The sale is marked ${quoted(status)}`);
     const amount = readAmount(table.cell(cells, 'quantity'), 'Quantity');
     if (!amount) throw new RowFault('Quantity is missing');
     const unit = readUnit(amount.suffix ?? table.cell(cells, 'unit'));

@@ -9,13 +9,21 @@ const DATE =
   /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? )?(\d{1,4}|[a-z]{3,9})(?:st|nd|rd|th)?[-/. ]{1,2}(\d{1,2}|[a-z]{3,9})(?:st|nd|rd|th)?[-/., ]{1,2}(\d{1,4})(?:(?:T|,? (?:at )?)(.+))?$/i;
 const ZONE =
   / ?(?:Z|(?:UTC|GMT)|(?:UTC|GMT)?([-+])(\d\d?):?(\d\d)?|([ECMP])([SD])T)$/i;
+/** A spreadsheet's own count of days, which shows when a cell has lost its date format. */
+const SERIAL_DATE = /^[45]\d{4}(\.\d+)?$/;
+const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const US_ZONES = 'ECMP';
 const EASTERN_HOURS = -5;
 
 /** A workbook's dates have no zone: they are what the store's clocks showed. */
 function shownIn(cell: Cell) {
-  if (!(cell instanceof Date)) return textOf(cell);
-  const toTheSecond = new Date(Math.round(cell.getTime() / 1000) * 1000);
+  const text = textOf(cell);
+  if (!(cell instanceof Date) && !SERIAL_DATE.test(text)) return text;
+  const moment =
+    cell instanceof Date
+      ? cell.getTime()
+      : SERIAL_EPOCH + Number(text) * 86_400_000;
+  const toTheSecond = new Date(Math.round(moment / 1000) * 1000);
   return textOf(toTheSecond)
     .replace(/^(1899|190\d).{6}T|\.000Z$/g, '')
     .replace(/T00:00:00$/, '');

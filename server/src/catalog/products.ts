@@ -7,6 +7,7 @@ import {
   productSchema,
 } from '@dispensary/domain';
 
+import { anyOf } from '../db/bulk';
 import { found, recordsOf } from '../db/records';
 import { packages, products } from '../db/schema';
 import { invalid } from '../http/errors';
@@ -38,25 +39,36 @@ export const createProduct = async (
     'Product',
   );
 
+/** Before a product changes: any location could be adding a package of it, with the old details. */
+export async function lockEveryLocation(work: Work) {
+  const locations = await locationRecords.where(work);
+  for (const locationId of locations.map(location => location.id).sort())
+    await lockAnyLocation(work, locationId);
+}
+
+/** Packages carry their product's details on the devices. */
+export async function resendPackagesOf(work: Work, productIds: string[]) {
+  const held = await work.tx
+    .select({ id: packages.id, locationId: packages.locationId })
+    .from(packages)
+    .where(anyOf(packages.productId, productIds));
+  for (const [locationId, items] of groupBy(held, item => item.locationId))
+    await describePackages(
+      work,
+      locationId,
+      items.map(item => ({ id: item.id })),
+    );
+}
+
 export async function updateProduct(
   work: Work,
   id: string,
   changes: ParsedBodyOf<typeof api.updateProduct>,
 ) {
-  // Any location could be adding a package of it, with the old details.
-  const locations = await locationRecords.where(work);
-  for (const locationId of locations.map(location => location.id).sort())
-    await lockAnyLocation(work, locationId);
-
+  await lockEveryLocation(work);
   const { unitOfMeasure } = await productRecords.get(work, id);
-  const held = await work.tx
-    .select({ id: packages.id, locationId: packages.locationId })
-    .from(packages)
-    .where(eq(packages.productId, id));
-  if (
-    held.length > 0 &&
-    (changes.unitOfMeasure ?? unitOfMeasure) !== unitOfMeasure
-  )
+  const held = await work.tx.$count(packages, eq(packages.productId, id));
+  if (held > 0 && (changes.unitOfMeasure ?? unitOfMeasure) !== unitOfMeasure)
     throw invalid(
       'unitOfMeasure',
       'cannot change once the product has packages',
@@ -66,12 +78,6 @@ export async function updateProduct(
     .update(products)
     .set({ id, ...changes })
     .where(eq(products.id, id));
-  // Packages carry their product's details on the devices.
-  for (const [locationId, items] of groupBy(held, item => item.locationId))
-    await describePackages(
-      work,
-      locationId,
-      items.map(item => ({ id: item.id })),
-    );
+  await resendPackagesOf(work, [id]);
   return productRecords.get(work, id);
 }

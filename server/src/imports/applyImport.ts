@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import {
   countOf,
@@ -8,10 +8,11 @@ import {
 } from '@dispensary/domain';
 
 import { postMovements } from '../approvals/lateMovements';
-import { requireAccess, systemActor } from '../auth/actor';
+import { requireAccess } from '../auth/actor';
+import { lockEveryLocation, resendPackagesOf } from '../catalog/products';
 import { roomRecords } from '../catalog/rooms';
 import { anyOf, insertMany, updateMany } from '../db/bulk';
-import { imports, locations, packages, products, rooms } from '../db/schema';
+import { imports, packages, products, rooms } from '../db/schema';
 import { readKept, retryKept } from '../feeds/keptMovements';
 import { conflict, refuseProblems } from '../http/errors';
 import { describePackages } from '../ledger/describePackages';
@@ -22,36 +23,18 @@ import { holdImport } from './importRecords';
 import { planUpload } from './previewImport';
 import { rememberMapping, requireProblemsAgreed } from './uploads';
 
-/** Products belong to the organization, and every location's packages carry their fields. */
-async function lockEveryLocation(work: Work) {
-  const everywhere = { ...work, actor: systemActor(work.actor.orgId) };
-  const all = await work.tx
-    .select({ id: locations.id })
-    .from(locations)
-    .orderBy(locations.id);
-  for (const { id } of all) await everywhere.lock(id);
-  return { everywhere, locationIds: all.map(({ id }) => id) };
-}
-
 async function saveProducts(
   work: Work,
   { newProducts, changedProducts }: ImportPlan,
 ) {
   await insertMany(work.tx, products, newProducts);
   if (changedProducts.length === 0) return;
-  const { everywhere, locationIds } = await lockEveryLocation(work);
+  await lockEveryLocation(work);
   await updateMany(work.tx, products, changedProducts);
-  const ofChanged = anyOf(
-    packages.productId,
+  await resendPackagesOf(
+    work,
     changedProducts.map(({ id }) => id),
   );
-  for (const locationId of locationIds) {
-    const affected = await work.tx
-      .select({ id: packages.id })
-      .from(packages)
-      .where(and(eq(packages.locationId, locationId), ofChanged));
-    await describePackages(everywhere, locationId, affected);
-  }
 }
 
 async function saveRooms(

@@ -113,7 +113,8 @@ export async function uploadImport(
     layout: file.layout,
     rowCount: file.rowCount,
     status: 'preview',
-    exportedAt: receivedAt,
+    exportedAt:
+      query.savedAt && query.savedAt < receivedAt ? query.savedAt : receivedAt,
     sourceHas: null,
     acceptedChanges: false,
     repeated: false,

@@ -14,7 +14,7 @@ const {
   ...ownColumns
 } = getTableColumns(packages);
 
-const packageColumns = {
+export const packageRecordColumns = {
   ...ownColumns,
   productName: products.name,
   sku: products.sku,
@@ -28,7 +28,7 @@ const packageColumns = {
 
 const selectPackages = ({ tx }: Work, filter: SQL | undefined) =>
   tx
-    .select(packageColumns)
+    .select(packageRecordColumns)
     .from(packages)
     .innerJoin(products, eq(products.id, packages.productId))
     .where(filter);

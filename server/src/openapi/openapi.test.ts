@@ -31,6 +31,7 @@ test('the OpenAPI document describes every endpoint', async ({ server }) => {
     { name: 'locationId', required: true },
     { name: 'filename', required: false },
     { name: 'mapping', required: false, schema: { type: 'string' } },
+    { name: 'savedAt', required: false },
   ]);
   expect(paths['/sessions'].post.security).toEqual([]);
 });

@@ -7,7 +7,7 @@ export interface FormModalProps<Values, Parsed>
   extends
     FormProps<Values, Parsed>,
     Pick<ModalProps, 'title' | 'footer' | 'scroll' | 'onClose'> {
-  submitLabel?: string;
+  submitLabel?: string | ((values: Values) => string);
   submitDisabled?: boolean;
 }
 
@@ -28,7 +28,10 @@ export function FormModal<Values extends FormikValues, Parsed>({
           dirty={form.dirty}
           notice={<FormError />}
           confirm={{
-            label: submitLabel,
+            label:
+              typeof submitLabel === 'function'
+                ? submitLabel(form.values)
+                : submitLabel,
             onPress: form.submitForm,
             loading: form.isSubmitting,
             disabled: submitDisabled,

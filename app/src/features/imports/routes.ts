@@ -1,9 +1,19 @@
 import type { Screens } from '@/navigation';
 
+import { ImportResultScreen } from './screens/ImportResultScreen';
+import { ImportScreen } from './screens/ImportScreen';
+import { SalesFileScreen } from './screens/SalesFileScreen';
+
 declare module '@/navigation/types' {
   interface RouteParams {
     Import: undefined;
+    ImportResult: { importId: string };
+    SalesFile: undefined;
   }
 }
 
-export const screens: Screens = {};
+export const screens: Screens = {
+  Import: { component: ImportScreen, path: 'import' },
+  ImportResult: { component: ImportResultScreen, path: 'imports/:importId' },
+  SalesFile: { component: SalesFileScreen, path: 'point-of-sale/sales-file' },
+};

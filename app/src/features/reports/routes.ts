@@ -1,10 +1,24 @@
+import type { DateRange, LossDimension } from '@dispensary/domain';
+
 import type { Screens } from '@/navigation';
+
+import { AccuracyScreen } from './screens/AccuracyScreen';
+import { InsightsScreen } from './screens/InsightsScreen';
+import { LossesScreen } from './screens/LossesScreen';
+import { RecordsScreen } from './screens/RecordsScreen';
 
 declare module '@/navigation/types' {
   interface RouteParams {
     Records: undefined;
     Insights: undefined;
+    Losses: DateRange & { by?: LossDimension; group?: string };
+    Accuracy: DateRange;
   }
 }
 
-export const screens: Screens = {};
+export const screens: Screens = {
+  Records: { component: RecordsScreen, path: 'records' },
+  Insights: { component: InsightsScreen, path: 'insights' },
+  Losses: { component: LossesScreen, path: 'insights/losses' },
+  Accuracy: { component: AccuracyScreen, path: 'insights/accuracy' },
+};

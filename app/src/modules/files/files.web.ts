@@ -15,6 +15,7 @@ export function pickFile() {
           ? {
               filename: file.name,
               size: file.size,
+              savedAt: new Date(file.lastModified).toISOString(),
               read: async () => new Uint8Array(await file.arrayBuffer()),
             }
           : null,

@@ -1,4 +1,5 @@
 import {
+  api,
   type Audit,
   countOf,
   type Discrepancy,
@@ -9,6 +10,7 @@ import {
 
 import { Banner, Group, Row } from '@/components';
 import { useRecords, useUser } from '@/data';
+import { DownloadRow } from '@/features/reports/components/DownloadRow';
 import { formatDateTime } from '@/format';
 import { navigate } from '@/navigation';
 
@@ -103,6 +105,11 @@ export function ResultSummary(props: Props) {
             value={formatDateTime(audit.finishedAt)}
           />
         )}
+        <DownloadRow
+          label="Audit report"
+          endpoint={api.getAuditReport}
+          args={format => ({ params: { id: audit.id }, query: { format } })}
+        />
       </Group>
       {related.length > 0 && (
         <Group

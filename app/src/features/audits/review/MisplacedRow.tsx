@@ -1,7 +1,5 @@
-import { api } from '@dispensary/domain';
-
 import { toast } from '@/components';
-import { unwrap, useApiMutation } from '@/data';
+import { useMovePackages } from '@/features/moves/hooks/useMovePackages';
 import { useRoomName } from '@/features/stock/hooks/useRoomName';
 
 import { attempt } from '../attempt';
@@ -12,7 +10,7 @@ import type { LineProps } from './reviewActions';
 export function MisplacedRow(props: LineProps) {
   const { line, review } = props;
   const roomName = useRoomName();
-  const moveRooms = useApiMutation(api.createRoomMove);
+  const movePackages = useMovePackages();
   const pkg = review.tally.packageOf(line);
   const fromRoomId = pkg?.roomId;
   const toRoomId = line.foundInRoomId;
@@ -29,10 +27,9 @@ export function MisplacedRow(props: LineProps) {
 
   const move = () =>
     attempt(
-      moveRooms
-        .run({ body: { packageIds: [pkg.id], fromRoomId, toRoomId } })
-        .then(unwrap)
-        .then(() => toast(`Moved to ${roomName(toRoomId)}`)),
+      movePackages({ packageIds: [pkg.id], fromRoomId, toRoomId }).then(() =>
+        toast(`Moved to ${roomName(toRoomId)}`),
+      ),
     );
   return (
     <LineRow

@@ -1,4 +1,5 @@
 import {
+  api,
   formatCost,
   formatQuantity,
   hasAccess,
@@ -7,6 +8,7 @@ import {
 
 import { Group, Row } from '@/components';
 import { useUser } from '@/data';
+import { DownloadRow } from '@/features/reports/components/DownloadRow';
 import { navigate } from '@/navigation';
 
 import { useBookQuantity } from '../hooks/useBookQuantity';
@@ -15,7 +17,7 @@ import { PackageHistory } from './PackageHistory';
 import { PackageSummary } from './PackageSummary';
 
 export function PackageDetail({ pkg }: { pkg: Package }) {
-  const user = useUser();
+  const isManager = hasAccess(useUser(), 'manager');
   const isBlind = !useBookQuantity()(pkg);
   const facts = {
     SKU: pkg.sku,
@@ -34,11 +36,25 @@ export function PackageDetail({ pkg }: { pkg: Package }) {
           value ? <Row key={label} label={label} value={value} /> : null,
         )}
         <CountNowRow pkg={pkg} />
-        {hasAccess(user, 'manager') && (
+        {isManager && (
           <Row
             kind="action"
             label="Edit package"
             onPress={() => navigate('PackageForm', { packageId: pkg.id })}
+          />
+        )}
+        {isManager && pkg.provisionalTag && (
+          <Row
+            kind="action"
+            label="Enter the real tag"
+            onPress={() => navigate('RealTag', { packageId: pkg.id })}
+          />
+        )}
+        {isManager && !isBlind && (
+          <DownloadRow
+            label="Package history"
+            endpoint={api.getPackageReport}
+            args={format => ({ params: { id: pkg.id }, query: { format } })}
           />
         )}
       </Group>

@@ -1,0 +1,127 @@
+import {
+  costOf,
+  countOf,
+  describeDecision,
+  type Discrepancy,
+  formatCost,
+  formatDelta,
+  formatQuantity,
+  isPushOwed,
+  REASON_LABELS,
+  regulatorName,
+  sumQuantities,
+  type UnitOfMeasure,
+} from '@dispensary/domain';
+
+import type { Letterhead } from './letterhead';
+import type { ColumnOf } from './render';
+
+interface Named {
+  tag: string | null;
+  productName: string | null;
+  unitOfMeasure: UnitOfMeasure | null;
+}
+
+const UNIT_LABELS = { each: 'ea', gram: 'g' };
+
+export const packageColumns: ColumnOf<Named>[] = [
+  { header: 'Tag', width: 28, kind: 'code', cell: item => item.tag },
+  { header: 'Product', width: 32, cell: item => item.productName },
+  {
+    header: 'Unit',
+    width: 7,
+    cell: item => item.unitOfMeasure && UNIT_LABELS[item.unitOfMeasure],
+  },
+];
+
+const collator = new Intl.Collator('en', { numeric: true });
+
+export const byProduct = (a: Named, b: Named) =>
+  collator.compare(a.productName ?? '', b.productName ?? '') ||
+  collator.compare(a.tag ?? '', b.tag ?? '');
+
+export const sentences = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join('. ');
+
+function pushResult(item: Discrepancy, { time }: Letterhead) {
+  const regulator = regulatorName(item.pushedToStandIn);
+  if (item.pushStatus === 'pushed')
+    return `${regulator}: ${formatDelta(item.pushDelta, item.unitOfMeasure)} pushed ${time(item.pushedAt)}`;
+  if (item.pushClosedAt)
+    return `Closed without sending ${time(item.pushClosedAt)}`;
+  if (item.pushStatus === 'failed')
+    return `${regulator}: failed. ${item.pushError}`;
+  if (item.pushStatus === 'queued') return 'Queued';
+  return isPushOwed(item) ? 'Not yet pushed' : '';
+}
+
+export const discrepancyColumns = (
+  head: Letterhead,
+): ColumnOf<Discrepancy>[] => [
+  ...packageColumns,
+  {
+    header: 'Book',
+    width: 10,
+    kind: 'quantity',
+    cell: item => item.expectedQty,
+  },
+  {
+    header: 'Count',
+    width: 10,
+    kind: 'quantity',
+    cell: item => item.countedQty,
+  },
+  { header: 'Change', width: 11, kind: 'change', cell: item => item.delta },
+  {
+    header: 'Cost',
+    width: 13,
+    kind: 'cost',
+    cell: item => costOf(item.delta, item.unitCost),
+  },
+  {
+    header: 'Reason',
+    width: 18,
+    cell: item => sentences(REASON_LABELS[item.reason], item.note),
+  },
+  {
+    header: 'Counted by',
+    width: 19,
+    cell: item => `${head.time(item.countedAt)} ${item.countedByName}`,
+  },
+  {
+    header: 'Decision',
+    width: 20,
+    cell: item =>
+      `${head.time(item.decidedAt)} ${sentences(describeDecision(item), item.comment)}`.trim(),
+  },
+  { header: 'Regulator', width: 19, cell: item => pushResult(item, head) },
+];
+
+/** Units, grams and cost, each summed by itself. */
+export function describeTotals<
+  Item extends { unitOfMeasure: UnitOfMeasure; unitCost: number | null },
+>(
+  items: readonly Item[],
+  quantityOf: (item: Item) => number,
+  format = formatQuantity,
+) {
+  const totalIn = (unit: UnitOfMeasure) =>
+    format(
+      sumQuantities(
+        items.filter(item => item.unitOfMeasure === unit).map(quantityOf),
+      ),
+      unit,
+    );
+  const costs = items.flatMap(
+    item => costOf(quantityOf(item), item.unitCost) ?? [],
+  );
+  const uncosted = items.length - costs.length;
+  const caveat =
+    uncosted > 0
+      ? `, leaving out ${countOf(uncosted, 'row')} with no cost`
+      : '';
+  return `${totalIn('each')} ea and ${totalIn('gram')}; ${formatCost(sumQuantities(costs))} at cost${caveat}`;
+}
+
+export const describeNetChange = (items: readonly Discrepancy[]) =>
+  describeTotals(items, item => item.delta, formatDelta);
