@@ -28,7 +28,7 @@ const SAMPLE_ROWS = 2000;
 const OTHER_IDS = /source|parent|original|(product|variant|order|receipt)id/;
 
 export interface MappingOptions {
-  /** The user's choice of columns for this file. */
+  /** The user's choices for this file. With no columns, they are found as usual. */
   mapping?: ColumnMapping;
   /** Earlier choices, by the signature of their headers. */
   remembered?: Record<string, ColumnMapping>;
@@ -118,9 +118,12 @@ export function chooseColumns(
   const signature = createHash('sha256')
     .update([kind, ...columns.map(({ key }) => key).sort()].join())
     .digest('hex');
-  const chosen = options.mapping ?? options.remembered?.[signature];
+  const namesColumns = Object.keys(options.mapping?.columns ?? {}).length > 0;
+  const chosen = namesColumns
+    ? options.mapping
+    : options.remembered?.[signature];
   const wanted = chosen ?? suggestMapping(columns, kind, layout);
-  const mapping: ColumnMapping = { ...wanted, columns: {} };
+  const mapping: ColumnMapping = { ...wanted, ...options.mapping, columns: {} };
   const indexes: Partial<Record<FileField, number>> = {};
   const doubts: string[] = [];
   if (!chosen && !layout)

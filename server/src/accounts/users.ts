@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { api, ParsedQueryOf } from '@dispensary/domain';
 
+import type { Db } from '../db/connect';
 import { afterCursor, found, toPage } from '../db/records';
 import { users } from '../db/schema';
 import type { Work } from '../work';
@@ -26,6 +27,16 @@ export const selectUser = ({ tx }: Work, id: string) =>
 
 export const getUser = async (work: Work, id: string) =>
   found(await selectUser(work, id), 'User');
+
+/** Across organizations, for whoever runs the server. */
+export const findUserByEmail = async (db: Db, email: string) =>
+  found(
+    await db
+      .select(userColumns)
+      .from(users)
+      .where(eq(users.email, email.trim().toLowerCase())),
+    `User ${email}`,
+  );
 
 export async function listUsers(
   work: Work,

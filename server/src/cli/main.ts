@@ -9,8 +9,9 @@ import { restoreBackup } from '../backup/restoreBackup';
 import { openPool } from '../db/connect';
 import { createLog } from '../log';
 import { explainFailure } from './explainFailure';
+import { defineImport } from './importCommand';
 import { runTask } from './runTask';
-import { backupsFolder, serve } from './serve';
+import { backupsFolder, demo, serve } from './serve';
 import { readConfig, settingsHelp } from './settings';
 
 const program = new Command(name)
@@ -25,7 +26,14 @@ const dataCommand = (usage: string, summary: string) =>
     .description(summary)
     .option('--demo', "work on the demo's data");
 
+program
+  .command('demo')
+  .description('run a demo chain with the regulator stand-in')
+  .action(demo);
+
 program.command('serve').description('run the real server').action(serve);
+
+defineImport(dataCommand('import <file>', 'preview or import a stock export'));
 
 dataCommand('backup [file]', 'copy the database, also while serving').action(
   async (given, options) => {

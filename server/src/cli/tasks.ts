@@ -2,15 +2,20 @@ import dayjs from 'dayjs';
 
 import { countOf } from '@dispensary/domain';
 
-import { resetPasswordByEmail } from '../accounts/resetByEmail';
+import { resetPassword } from '../accounts/manageUsers';
+import { findUserByEmail } from '../accounts/users';
+import { systemActor } from '../auth/actor';
 import { writeBackup } from '../backup/writeBackup';
 import { verifyLedger } from '../ledger/verifyLedger';
 import type { Services } from '../services';
+import { transact } from '../work';
+import { type ImportRequest, importStock } from './importStock';
 
 /** Work on the database that can be handed to a running server. */
 export type Task =
   | { name: 'backup'; file: string }
   | { name: 'verify' }
+  | ({ name: 'import' } & ImportRequest)
   | { name: 'reset-password'; email: string };
 
 async function verify({ database }: Services) {
@@ -43,10 +48,18 @@ export async function performTask(
     case 'backup':
       await writeBackup(services.database.pool, task.file);
       return `Wrote ${task.file}`;
+    case 'import':
+      return importStock(services, task);
     case 'verify':
       return verify(services);
     case 'reset-password': {
-      const reset = await resetPasswordByEmail(services, task.email);
+      const { id, orgId } = await findUserByEmail(
+        services.database.db,
+        task.email,
+      );
+      const reset = await transact(services, systemActor(orgId), work =>
+        resetPassword(work, id),
+      );
       return `To choose a new password, ${task.email} opens /code on the server and enters ${describeCode(reset)}.`;
     }
   }

@@ -5,7 +5,7 @@ import { api } from '@dispensary/domain';
 
 import { Group, PickerRow, Row } from '@/components';
 import { useConnection, useLocation } from '@/data';
-import { useFileDownload } from '@/features/imports/hooks/useFileDownload';
+import { useFileDownload } from '@/features/reports/hooks/useFileDownload';
 
 const PERIODS = [
   { value: '0', label: 'Today' },

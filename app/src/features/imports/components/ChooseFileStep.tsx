@@ -21,8 +21,7 @@ import {
   Text,
 } from '@/components';
 import { useConnection, useLocation } from '@/data';
-
-import { useFileDownload } from '../hooks/useFileDownload';
+import { useFileDownload } from '@/features/reports/hooks/useFileDownload';
 
 const WORDING = {
   stock: {

@@ -9,10 +9,10 @@ import {
 } from '@/data';
 import { saveFile } from '@/modules/files';
 
+export type FileEndpoint = Endpoint & { response: 'file' };
+
 /** Fetches a file, then shares it from a phone or downloads it at a desk. */
-export function useFileDownload<E extends Endpoint & { response: 'file' }>(
-  endpoint: E,
-) {
+export function useFileDownload<E extends FileEndpoint>(endpoint: E) {
   const { run, isRunning } = useApiMutation(endpoint);
   const download = (args: ArgsOf<E>) =>
     run(args)
