@@ -116,7 +116,7 @@ test('search, filters, sorting and totals', async ({
   const page = await openApprovals();
   await expect(list(page, `Pending ${pending.length}`)).toBeChecked();
   await expect(
-    page.getByRole('group', { name: '2 losses: −2 units, −9 g, −$43.00' }),
+    page.getByRole('group', { name: '2 losses: −2 units · −9 g, −$43.00' }),
   ).toBeVisible();
   for (const [sort, names] of [
     ['Largest first', ['Blue', 'Mango', 'Citrus']],

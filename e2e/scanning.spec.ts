@@ -8,6 +8,7 @@ import {
   expect,
   test as base,
 } from './support/fixtures';
+import { sees } from './support/review';
 import {
   auditLine,
   codeField,
@@ -61,9 +62,9 @@ test('a matching shelf takes one tap, a second scan finds the same line, and und
   } = await begin([{ name: 'Gummies' }, {}]);
   await scanWithKeyboard(page, [pkg.tag]);
   await expect(auditLine(page, 'Gummies')).toContainText('Needs count');
-  await expect(page.getByText('0 of 2 counted')).toBeVisible();
+  await sees(page, '0 of 2 counted');
   await button(page, 'Matches').click();
-  await expect(page.getByText('1 of 2 counted')).toBeVisible();
+  await sees(page, '1 of 2 counted');
 
   await scanWithKeyboard(page, [pkg.tag]);
   await expect(page.getByText('Already scanned')).toBeVisible();
@@ -218,9 +219,9 @@ test('SKU scans that add up verify every package of the product', async ({
   await scanWithKeyboard(page, Array(4).fill('GUM-10'));
   await expect(quantityField(page)).toHaveValue('4');
   await expect(inHand(page)).toContainText('count each by its tag');
-  await expect(page.getByText('0 of 2 counted')).toBeVisible();
+  await sees(page, '0 of 2 counted');
   await button(page, 'One more').click();
-  await expect(page.getByText('2 of 2 counted')).toBeVisible();
+  await sees(page, '2 of 2 counted');
   await expect(auditLine(page, 'Counted by SKU')).toHaveCount(2);
 });
 
@@ -314,7 +315,7 @@ test('a blind count hides the book everywhere until the counter finishes', async
   await expect(inHand(page)).toBeVisible();
   await expect(button(page, 'Matches')).toBeHidden();
   await typeQuantity(page, '8');
-  await expect(page.getByText('1 of 1 counted')).toBeVisible();
+  await sees(page, '1 of 1 counted');
   await expect(page.getByText(/7,3\d\d/)).toHaveCount(0);
 
   await page.getByRole('tab', { name: 'Stock' }).click();

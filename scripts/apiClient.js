@@ -1,39 +1,46 @@
-import { Agent, request } from 'node:http';
+import { Agent, request as send } from 'node:http';
 
 // The time-out drops an idle connection before the server does.
 const agent = new Agent({ keepAlive: true, timeout: 60_000 });
 
-/** Calls a running server over keep-alive HTTP. A refusal is thrown. */
+/** Calls the API. `request` gives any answer; the verbs give the body, or throw on a refusal. */
 export function apiClient(url, token) {
-  const call = method => async (path, body) => {
-    const isFile = Buffer.isBuffer(body);
-    const headers = {
-      'content-type': isFile ? 'application/octet-stream' : 'application/json',
-      ...(token && { authorization: `Bearer ${token}` }),
-    };
-    const response = await new Promise((resolve, reject) =>
-      request(`${url}/api${path}`, { method, headers, agent }, resolve)
-        .on('error', reject)
-        .end(isFile ? body : JSON.stringify(body)),
-    );
-    const bytes = Buffer.concat(await response.toArray());
-    const { statusCode: status } = response;
-    if (status >= 400) {
-      throw Object.assign(new Error(`${method} ${path}: ${status} ${bytes}`), {
-        status,
-      });
-    }
-    return response.headers['content-type']?.includes('json')
-      ? JSON.parse(bytes.toString())
-      : bytes;
+  const options = {
+    agent,
+    headers: token ? { authorization: `Bearer ${token}` } : {},
   };
+
+  async function request(method, path, body) {
+    const isRaw = body instanceof Uint8Array || typeof body === 'string';
+    const response = await new Promise((resolve, reject) =>
+      send(`${url}/api${path}`, { ...options, method }, resolve)
+        .on('error', reject)
+        .end(isRaw ? body : JSON.stringify(body)),
+    );
+    const { statusCode: status, headers } = response;
+    const bytes = Buffer.concat(await response.toArray());
+    const isJson = headers['content-type']?.includes('json');
+    return { status, headers, body: isJson ? JSON.parse(bytes) : bytes };
+  }
+
+  const verb = method => async (path, body) => {
+    const answer = await request(method, path, body);
+    if (answer.status < 300) return answer.body;
+    throw Object.assign(new Error(), answer.body, {
+      status: answer.status,
+      request: `${method} ${path}`,
+    });
+  };
+
   return {
     url,
     token,
-    get: call('GET'),
-    post: call('POST'),
-    put: call('PUT'),
-    patch: call('PATCH'),
+    request,
+    get: verb('GET'),
+    post: verb('POST'),
+    put: verb('PUT'),
+    patch: verb('PATCH'),
+    delete: verb('DELETE'),
   };
 }
 

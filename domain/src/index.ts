@@ -18,6 +18,7 @@ export * from './regulator';
 export * from './reports';
 export * from './scanning';
 export * from './sync';
+export * from './totals';
 export * from './transfers';
 export * from './wallClock';
 export * from './wording';

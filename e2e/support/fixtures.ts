@@ -71,8 +71,32 @@ export const test = base.extend({
     }),
 });
 
+const MIN_TARGET = 44;
+
+/** A switch is left out, since its whole row is the target. */
+const smallTargets = page =>
+  page
+    .locator(
+      '[role=button], [role=tab], [role=radio], [role=checkbox], input:not([role=switch]), select, textarea',
+    )
+    .filter({ visible: true })
+    .evaluateAll(
+      (targets, min) =>
+        targets
+          .filter(
+            target =>
+              !target.closest('[aria-hidden=true]') &&
+              Math.min(target.offsetWidth, target.offsetHeight) < min,
+          )
+          .map(
+            target =>
+              `${target.offsetWidth} by ${target.offsetHeight}: ${target.ariaLabel ?? target.textContent}`,
+          ),
+      MIN_TARGET,
+    );
+
 /**
- * Runs axe on the screen as a light phone and a dark desk. With SCREENSHOTS
+ * Checks the size of targets, and runs axe, on the screen as a light phone and a dark desk. With SCREENSHOTS
  * set to a folder, it also saves both widths in both themes there.
  */
 export async function checkScreen(page, name) {
@@ -84,6 +108,7 @@ export async function checkScreen(page, name) {
     { width: 'desk', colorScheme: 'dark', axe: true },
     { width: 'desk', colorScheme: 'light' },
   ];
+  await page.mouse.move(0, 0);
   for (const { width, colorScheme, axe } of looks.filter(
     look => folder || look.axe,
   )) {
@@ -103,6 +128,7 @@ export async function checkScreen(page, name) {
     const found = violations.flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
     );
+    found.push(...(await smallTargets(page)));
     expect.soft(found, `${name}, ${colorScheme} ${width}`).toEqual([]);
   }
   await page.setViewportSize(viewport);

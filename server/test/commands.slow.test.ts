@@ -4,30 +4,23 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { get } from 'node:https';
 import { join } from 'node:path';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
+import { apiClient } from '../../scripts/apiClient.js';
 import { runCommand } from '../../scripts/serverProcess.js';
-import { apiClient } from './client';
 import {
   ADMIN,
   scratchFolder,
   serve,
+  settingsFor,
   setUpStore,
   signInAsAdmin,
 } from './realServer';
-import { createTestDatabase } from './testDatabase';
 
 async function succeed(env, ...args) {
   const { code, output } = await runCommand(args, { env });
   expect(code, output).toBe(0);
   return output;
-}
-
-async function settingsFor(database) {
-  const postgres =
-    database === 'PostgreSQL' ? await createTestDatabase() : undefined;
-  onTestFinished(() => postgres?.drop());
-  return { DATA_DIR: scratchFolder(), DATABASE_URL: postgres?.url };
 }
 
 test.for([

@@ -7,9 +7,9 @@ import { setTimeout } from 'node:timers/promises';
 
 import { expect, onTestFinished, test } from 'vitest';
 
+import { apiClient } from '../../scripts/apiClient.js';
 import { startPostgres } from '../../scripts/postgres.js';
 import { runCommand } from '../../scripts/serverProcess.js';
-import { apiClient } from './client';
 import { scratchFolder, serve, setUpStore } from './realServer';
 
 async function expectNothingLost(tills, api, env) {

@@ -1,8 +1,8 @@
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { apiClient } from '../../scripts/apiClient.js';
 import { startPostgres } from '../../scripts/postgres.js';
-import { apiClient } from './client';
 import { scratchFolder, serve, setUpStore } from './realServer';
 import { createTestDatabase } from './testDatabase';
 

@@ -5,8 +5,9 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished } from 'vitest';
 
+import { apiClient } from '../../scripts/apiClient.js';
 import { startServerProcess } from '../../scripts/serverProcess.js';
-import { apiClient } from './client';
+import { createTestDatabase } from './testDatabase';
 import { newTag, PASSWORD } from './testStore';
 
 export const ADMIN = { email: 'admin@store.test', password: PASSWORD };
@@ -23,6 +24,14 @@ export async function serve(env, options = {}) {
   const server = await startServerProcess(['serve'], { env, ...options });
   onTestFinished(() => server.stop('SIGKILL'));
   return server;
+}
+
+/** Settings for an empty database of that kind. */
+export async function settingsFor(database) {
+  const postgres =
+    database === 'PostgreSQL' ? await createTestDatabase() : undefined;
+  onTestFinished(() => postgres?.drop());
+  return { DATA_DIR: scratchFolder(), DATABASE_URL: postgres?.url };
 }
 
 export async function signInAsAdmin({ url }) {

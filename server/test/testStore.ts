@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { apiClient } from '../../scripts/apiClient.js';
 import { createOrganization } from '../src/accounts/organizations';
 import { getUser } from '../src/accounts/users';
 import { systemActor } from '../src/auth/actor';
@@ -9,7 +10,6 @@ import { insertMany } from '../src/db/bulk';
 import { products, users } from '../src/db/schema';
 import { openPackages } from '../src/ledger/postEntries';
 import { transact } from '../src/work';
-import { apiClient } from './client';
 
 export const PASSWORD = 'test-password';
 const passwordHash = hashPassword(PASSWORD);
@@ -29,15 +29,13 @@ export async function createTestOrganization({ services, url }) {
   async function addUser(fields) {
     const id = randomUUID();
     const { token, user } = await asSystem(async work => {
-      await work.tx
-        .insert(users)
-        .values({
-          id,
-          email: `${id}@store.test`,
-          displayName: `Test ${fields.role}`,
-          passwordHash: await passwordHash,
-          ...fields,
-        });
+      await work.tx.insert(users).values({
+        id,
+        email: `${id}@store.test`,
+        displayName: `Test ${fields.role}`,
+        passwordHash: await passwordHash,
+        ...fields,
+      });
       return startSession(services, work.tx, await getUser(work, id));
     });
     return {

@@ -8,7 +8,7 @@ import {
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { ConfirmDialog, useIsAsking } from './ConfirmDialog';
 import { createSignal, useSignal } from './signal';
 import { Toast } from './Toast';
 
@@ -37,4 +37,11 @@ export function Layer({ children }: PropsWithChildren) {
       </GestureHandlerRootView>
     </DepthContext>
   );
+}
+
+/** Whether a question or another modal lies over the layer that this component opens. */
+export function useIsCovered() {
+  const depth = useContext(DepthContext) + 1;
+  const hasLayerAbove = useSignal(layers).some(layer => layer.depth > depth);
+  return useIsAsking() || hasLayerAbove;
 }

@@ -12,6 +12,7 @@ import type { Storage } from '@/data/storage';
 import { deviceSlice } from '@/features/session/deviceSlice';
 import { sessionSlice } from '@/features/session/slice';
 import { syncSlice } from '@/features/sync/slice';
+import { receiptsSlice } from '@/features/transfers/slice';
 
 const FORMAT = 1;
 
@@ -40,6 +41,7 @@ export async function openStore(storage: Storage) {
     reducer: {
       session: await persisted(sessionSlice, storage),
       device: await persisted(deviceSlice, storage),
+      receipts: await persisted(receiptsSlice, storage),
       sync: syncSlice.reducer,
       queries: queries.reducer,
     },

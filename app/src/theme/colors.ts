@@ -8,7 +8,7 @@ const light = {
   sheet: '#F2F2F6',
   bar: '#FAFAFC',
   text: '#000000',
-  secondary: '#636368',
+  secondary: '#5E5E63',
   separator: '#C7C7C9',
   /** Behind glyphs, search fields and quiet buttons. */
   fill: 'rgba(0, 0, 0, 0.05)',

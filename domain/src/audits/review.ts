@@ -1,40 +1,7 @@
 import { groupBy } from '../collections';
 import type { LedgerKind } from '../ledger/records';
-import {
-  addQuantity,
-  costOf,
-  formatQuantity,
-  sumQuantities,
-  type UnitOfMeasure,
-} from '../quantity';
+import { formatQuantity, sumQuantities, type UnitOfMeasure } from '../quantity';
 import type { AuditLine } from './records';
-
-export interface Difference {
-  delta: number | null;
-  unitOfMeasure: UnitOfMeasure | null;
-  unitCost: number | null;
-}
-
-/** Shortages and overages are totalled apart, and so are units and grams. */
-export function differenceTotals(differences: readonly Difference[]) {
-  const none = () => ({
-    packages: 0,
-    withoutCost: 0,
-    each: 0,
-    gram: 0,
-    cost: 0,
-  });
-  const totals = { short: none(), over: none() };
-  for (const { delta, unitOfMeasure, unitCost } of differences) {
-    if (!delta || !unitOfMeasure) continue;
-    const side = delta < 0 ? totals.short : totals.over;
-    side.packages += 1;
-    side[unitOfMeasure] = addQuantity(side[unitOfMeasure], delta);
-    side.cost = addQuantity(side.cost, costOf(delta, unitCost) ?? 0);
-    if (unitCost === null) side.withoutCost += 1;
-  }
-  return totals;
-}
 
 const MOVEMENT_WORDS: Partial<Record<LedgerKind, string>> = {
   sale: 'sold',

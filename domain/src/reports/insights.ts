@@ -5,15 +5,8 @@ import { type Discrepancy, REASON_LABELS } from '../approvals/records';
 import { groupBy } from '../collections';
 import { idSchema, timeSchema } from '../fields';
 import { localDate } from '../localTime';
-import {
-  addQuantity,
-  costOf,
-  formatQuantity,
-  sumQuantities,
-  type UnitOfMeasure,
-  unitOfMeasureSchema,
-} from '../quantity';
-import { countOf } from '../wording';
+import { addQuantity, costOf, unitOfMeasureSchema } from '../quantity';
+import { totalsOf, totalsSchema } from '../totals';
 
 export const lossDimensionSchema = z.enum([
   'reason',
@@ -31,6 +24,7 @@ export const lossSchema = z.object({
   tag: z.string(),
   quantity: z.number(),
   unitOfMeasure: unitOfMeasureSchema,
+  unitCost: z.number().nullable(),
   cost: z.number().nullable(),
   countedAt: timeSchema,
   /** The day of the count, at the location. */
@@ -38,17 +32,6 @@ export const lossSchema = z.object({
   groups: z.record(lossDimensionSchema, groupSchema),
 });
 export type Loss = z.infer<typeof lossSchema>;
-
-/** Units and grams are never added to each other. */
-const lossTotalsSchema = z.object({
-  count: z.number(),
-  units: z.number(),
-  grams: z.number(),
-  cost: z.number(),
-  /** How many have no cost, and so are missing from `cost`. */
-  uncosted: z.number(),
-});
-export type LossTotals = z.infer<typeof lossTotalsSchema>;
 
 const accuracySchema = z.object({ counted: z.number(), matched: z.number() });
 export type Accuracy = z.infer<typeof accuracySchema>;
@@ -63,7 +46,7 @@ export type AuditAccuracy = z.infer<typeof auditAccuracySchema>;
 const periodSchema = z.object({
   from: z.string(),
   to: z.string(),
-  loss: lossTotalsSchema,
+  loss: totalsSchema,
   accuracy: accuracySchema,
 });
 export type InsightPeriod = z.infer<typeof periodSchema>;
@@ -73,7 +56,7 @@ export const insightsSchema = periodSchema.extend({
   periods: z.array(periodSchema),
   lossBy: z.record(
     lossDimensionSchema,
-    z.array(groupSchema.extend({ loss: lossTotalsSchema })),
+    z.array(groupSchema.extend({ loss: totalsSchema })),
   ),
   audits: z.array(auditAccuracySchema),
 });
@@ -96,14 +79,16 @@ export type LossSource = Pick<
 > & { roomName: string | null };
 
 export function toLoss(source: LossSource, timeZone: string): Loss {
-  const { tag, unitOfMeasure, countedAt, reason, productName } = source;
+  const { tag, unitOfMeasure, unitCost, countedAt, reason, productName } =
+    source;
   const quantity = -addQuantity(source.delta, source.reversedDelta);
   return {
     discrepancyId: source.id,
     tag,
     quantity,
     unitOfMeasure,
-    cost: costOf(quantity, source.unitCost),
+    unitCost,
+    cost: costOf(quantity, unitCost),
     countedAt,
     date: localDate(countedAt, timeZone),
     groups: {
@@ -118,31 +103,8 @@ export function toLoss(source: LossSource, timeZone: string): Loss {
   };
 }
 
-export function totalLosses(losses: readonly Loss[]): LossTotals {
-  const quantityIn = (unit: UnitOfMeasure) =>
-    sumQuantities(
-      losses.map(loss => (loss.unitOfMeasure === unit ? loss.quantity : 0)),
-    );
-  return {
-    count: losses.length,
-    units: quantityIn('each'),
-    grams: quantityIn('gram'),
-    cost: sumQuantities(losses.map(loss => loss.cost ?? 0)),
-    uncosted: losses.filter(loss => loss.cost === null).length,
-  };
-}
-
-/** "12 units · 3.5 g". */
-export const formatUnitsAndGrams = ({
-  units,
-  grams,
-}: Pick<LossTotals, 'units' | 'grams'>) =>
-  [
-    (units || !grams) && countOf(units, 'unit'),
-    grams && formatQuantity(grams, 'gram'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+export const totalLosses = (losses: readonly Loss[]) =>
+  totalsOf(losses, loss => loss.quantity);
 
 /** Rounded down, so that 100% means all. */
 export const formatShare = (part: number, whole: number) =>

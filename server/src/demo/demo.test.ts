@@ -7,7 +7,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { isPushOwed, likelyCauseSchema } from '@dispensary/domain';
 
-import { apiClient } from '../../test/client';
+import { apiClient } from '../../../scripts/apiClient.js';
 import { createTestDatabase } from '../../test/testDatabase';
 import { pushOutcome } from '../../test/testRegulator';
 import { defaultConfig } from '../config';

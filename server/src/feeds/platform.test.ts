@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 import { expect } from 'vitest';
 
-import { apiClient } from '../../test/client';
+import { apiClient } from '../../../scripts/apiClient.js';
 import { hoursAgo, test } from '../../test/feedTest';
 import { addTestStore } from '../../test/testStore';
 

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished } from 'vitest';
 
+import { apiClient } from '../../../scripts/apiClient.js';
 import {
-  ANYONE,
   AT_A_LOCATION,
   IN_AN_ORGANIZATION,
   sale,
@@ -12,7 +12,6 @@ import {
   THE_CALLERS_OWN,
 } from '../../test/accessTable';
 import { test as base } from '../../test/apiTest';
-import { apiClient } from '../../test/client';
 import {
   approvedAdjustment,
   findDiscrepancies,

@@ -1,7 +1,7 @@
 import { expect, vi } from 'vitest';
 
+import { apiClient } from '../../../scripts/apiClient.js';
 import { test } from '../../test/apiTest';
-import { apiClient } from '../../test/client';
 import { startTestServer } from '../../test/testServer';
 import { createTestStore, PASSWORD } from '../../test/testStore';
 
@@ -27,7 +27,7 @@ test('wrong passwords lock one account for a while, not the store', async ({
   expect(locked.body.message).toBe(
     'Too many wrong passwords. Try again in 15 minutes',
   );
-  expect(Number(locked.headers.get('retry-after'))).toBeGreaterThan(800);
+  expect(Number(locked.headers['retry-after'])).toBeGreaterThan(800);
   expect((await signIn(server, store.associate, PASSWORD)).status).toBe(200);
   expect((await store.manager.request('GET', '/me')).status).toBe(200);
 
@@ -88,9 +88,9 @@ test('answers carry security headers that allow plain HTTP', async ({
   server,
 }) => {
   const { headers } = await apiClient(server.url).request('GET', '/health');
-  expect(headers.get('x-content-type-options')).toBe('nosniff');
-  expect(headers.get('x-powered-by')).toBeNull();
-  const policy = headers.get('content-security-policy');
+  expect(headers['x-content-type-options']).toBe('nosniff');
+  expect(headers['x-powered-by']).toBeUndefined();
+  const policy = headers['content-security-policy'];
   expect(policy).toContain("default-src 'self'");
   expect(policy).not.toContain('upgrade-insecure-requests');
 });

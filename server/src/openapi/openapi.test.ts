@@ -2,8 +2,8 @@ import { expect } from 'vitest';
 
 import { api } from '@dispensary/domain';
 
+import { apiClient } from '../../../scripts/apiClient.js';
 import { test } from '../../test/apiTest';
-import { apiClient } from '../../test/client';
 
 test('the OpenAPI document describes every endpoint', async ({ server }) => {
   const { paths } = await apiClient(server.url).get('/openapi.json');

@@ -6,10 +6,12 @@ import {
   formatCost,
   formatDelta,
   formatQuantity,
+  formatUnitsAndGrams,
   isPushOwed,
   REASON_LABELS,
   regulatorName,
-  sumQuantities,
+  type Totals,
+  totalsOf,
   type UnitOfMeasure,
 } from '@dispensary/domain';
 
@@ -97,31 +99,16 @@ export const discrepancyColumns = (
   { header: 'Regulator', width: 19, cell: item => pushResult(item, head) },
 ];
 
-/** Units, grams and cost, each summed by itself. */
-export function describeTotals<
-  Item extends { unitOfMeasure: UnitOfMeasure; unitCost: number | null },
->(
-  items: readonly Item[],
-  quantityOf: (item: Item) => number,
-  format = formatQuantity,
-) {
-  const totalIn = (unit: UnitOfMeasure) =>
-    format(
-      sumQuantities(
-        items.filter(item => item.unitOfMeasure === unit).map(quantityOf),
-      ),
-      unit,
-    );
-  const costs = items.flatMap(
-    item => costOf(quantityOf(item), item.unitCost) ?? [],
-  );
-  const uncosted = items.length - costs.length;
+export function describeTotals(totals: Totals, format = formatQuantity) {
   const caveat =
-    uncosted > 0
-      ? `, leaving out ${countOf(uncosted, 'row')} with no cost`
+    totals.uncosted > 0
+      ? `, leaving out ${countOf(totals.uncosted, 'row')} with no cost`
       : '';
-  return `${totalIn('each')} ea and ${totalIn('gram')}; ${formatCost(sumQuantities(costs))} at cost${caveat}`;
+  return `${formatUnitsAndGrams(totals, format)}; ${formatCost(totals.cost)} at cost${caveat}`;
 }
 
 export const describeNetChange = (items: readonly Discrepancy[]) =>
-  describeTotals(items, item => item.delta, formatDelta);
+  describeTotals(
+    totalsOf(items, item => item.delta),
+    formatDelta,
+  );

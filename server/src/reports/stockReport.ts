@@ -1,7 +1,7 @@
 import { and, eq, inArray, lt, ne, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import { costOf } from '@dispensary/domain';
+import { costOf, totalsOf } from '@dispensary/domain';
 
 import { readMany } from '../db/bulk';
 import {
@@ -90,7 +90,7 @@ export async function stockReport(
     filename: `Stock ${head.location.name} ${date}`,
     facts: [
       ...head.facts,
-      ['Total', describeTotals(stock, item => item.quantity)],
+      ['Total', describeTotals(totalsOf(stock, item => item.quantity))],
     ],
     tables: [
       tableOf('Packages', stock, [

@@ -1,5 +1,5 @@
+import { createContext, type PropsWithChildren, useContext } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { PropsWithChildren } from 'react';
 
 import { type Colors, radius, size as sizes, space, useColors } from '@/theme';
 
@@ -16,10 +16,12 @@ const paints = (colors: Colors) => ({
   scan: { fill: colors.scan, color: colors.onScan },
 });
 
+const InRowContext = createContext(false);
+
 export interface ButtonProps extends Action {
   kind?: keyof ReturnType<typeof paints>;
   size?: 'regular' | 'small';
-  /** Takes a share of the spare width in a `ButtonRow`. */
+  /** Takes a share of the spare width in a `ButtonRow`, as a regular one does by default. */
   grow?: boolean;
   /** For a label that needs its context, such as "Approve" on one of many rows. */
   accessibilityLabel?: string;
@@ -37,6 +39,7 @@ export function Button({
   accessibilityLabel,
 }: ButtonProps) {
   const { fill, color } = paints(useColors())[kind];
+  const isInRow = useContext(InRowContext);
   const isScan = kind === 'scan';
   const variant = size === 'small' ? 'label' : 'button';
   return (
@@ -49,7 +52,7 @@ export function Button({
         styles.button,
         styles[size],
         isScan && styles.scan,
-        grow && styles.grow,
+        (grow ?? (isInRow && size === 'regular')) && styles.grow,
         { backgroundColor: fill },
       ]}
     >
@@ -70,7 +73,11 @@ export function Button({
 }
 
 export function ButtonRow({ children }: PropsWithChildren) {
-  return <View style={styles.row}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      <InRowContext value>{children}</InRowContext>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -29,6 +29,8 @@ export function confirm(question: Question) {
   return new Promise<boolean>(resolve => asked.set({ ...question, resolve }));
 }
 
+export const useIsAsking = () => useSignal(asked) !== null;
+
 export function ConfirmDialog() {
   const colors = useColors();
   const question = useSignal(asked);
@@ -69,13 +71,11 @@ export function ConfirmDialog() {
           </ScrollView>
           <ButtonRow>
             <Button
-              grow
               kind="secondary"
               label={cancelLabel}
               onPress={() => answer(false)}
             />
             <Button
-              grow
               kind={destructive ? 'destructive' : 'primary'}
               label={confirmLabel}
               onPress={() => answer(true)}

@@ -8,7 +8,7 @@ import { ElevatedContext } from '@/theme';
 import { confirm } from '../ConfirmDialog';
 import { InSheetContext } from '../Input';
 import { BarePage } from '../Inset';
-import { Layer } from '../Layer';
+import { Layer, useIsCovered } from '../Layer';
 import { ModalCard, type ModalCardProps } from './ModalCard';
 
 export interface ModalProps extends Omit<ModalCardProps, 'onClose'> {
@@ -27,13 +27,15 @@ const confirmDiscard = () =>
     destructive: true,
   });
 
-/** The browser's Back button resets the stack, where the app's own code pops it. */
+// What the browser's Back button dispatches. The app's own code pops the stack.
+const BROWSER_ACTIONS = ['GO_BACK', 'RESET'];
+
 function useBrowserBackGuard(dirty: boolean) {
   const navigation = useContext(NavigationContext);
   useEffect(() => {
     if (!dirty) return;
     return navigation?.addListener('beforeRemove', async event => {
-      if (event.data.action.type !== 'RESET') return;
+      if (!BROWSER_ACTIONS.includes(event.data.action.type)) return;
       event.preventDefault();
       if (await confirmDiscard()) navigation.dispatch(event.data.action);
     });
@@ -55,6 +57,7 @@ export function Modal({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={card.title}
+      aria-hidden={useIsCovered()}
       onRequestClose={close}
     >
       <ElevatedContext value>

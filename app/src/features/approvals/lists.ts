@@ -1,16 +1,11 @@
 import {
   costOf,
-  countOf,
   type Discrepancy,
-  formatCost,
-  formatDelta,
   groupBy,
   hasConflict,
   isPushOwed,
   REASON_LABELS,
   reasonSchema,
-  sumQuantities,
-  unitOfMeasureSchema,
 } from '@dispensary/domain';
 
 import type { Decision } from './decisions';
@@ -105,39 +100,3 @@ export function arrange(rows: readonly Discrepancy[], { rank }: Sort) {
     ([key, data]) => ({ key, data }),
   );
 }
-
-function totalOf(rows: readonly Discrepancy[], one: string, many: string) {
-  const costs = rows.flatMap(row => costOf(row.delta, row.unitCost) ?? []);
-  const quantities = unitOfMeasureSchema.options.flatMap(unit => {
-    const sum = sumQuantities(
-      rows.map(row => (row.unitOfMeasure === unit ? row.delta : 0)),
-    );
-    if (sum === 0) return [];
-    const units = Math.abs(sum) === 1 ? ' unit' : ' units';
-    return formatDelta(sum, unit) + (unit === 'each' ? units : '');
-  });
-  const uncosted = rows.length - costs.length;
-  return {
-    label: countOf(rows.length, one, many),
-    quantity: quantities.join(', ') || '—',
-    cost:
-      costs.length === 0
-        ? undefined
-        : formatCost(sumQuantities(costs)) +
-          (uncosted > 0 ? ` (${uncosted} without a cost)` : ''),
-  };
-}
-
-/** Losses and gains are never netted, nor units added to grams. */
-export const totalsOf = (rows: readonly Discrepancy[]) => ({
-  losses: totalOf(
-    rows.filter(row => row.delta < 0),
-    'loss',
-    'losses',
-  ),
-  gains: totalOf(
-    rows.filter(row => row.delta > 0),
-    'gain',
-    'gains',
-  ),
-});

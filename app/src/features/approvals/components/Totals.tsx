@@ -1,17 +1,33 @@
 import { memo } from 'react';
 
-import type { Discrepancy } from '@dispensary/domain';
+import {
+  countOf,
+  differenceTotals,
+  type Discrepancy,
+  formatCost,
+  formatDelta,
+  formatUnitsAndGrams,
+  type Totals as Sums,
+} from '@dispensary/domain';
 
-import { totalsOf } from '../lists';
 import { Figures } from './Figures';
+
+function figureOf(sums: Sums, one: string, many?: string) {
+  const { count, cost, uncosted } = sums;
+  const caveat = uncosted > 0 ? ` (${uncosted} without a cost)` : '';
+  return {
+    label: countOf(count, one, many),
+    value: count > 0 ? formatUnitsAndGrams(sums, formatDelta) : '—',
+    detail: uncosted < count ? formatCost(cost) + caveat : undefined,
+  };
+}
 
 export const Totals = memo(function Totals({
   rows,
 }: {
   rows: readonly Discrepancy[];
 }) {
-  const figures = Object.values(totalsOf(rows)).map(
-    ({ label, quantity, cost }) => ({ label, value: quantity, detail: cost }),
-  );
+  const { short, over } = differenceTotals(rows);
+  const figures = [figureOf(short, 'loss', 'losses'), figureOf(over, 'gain')];
   return <Figures variant="headline" figures={figures} />;
 });

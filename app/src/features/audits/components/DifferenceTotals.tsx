@@ -4,6 +4,7 @@ import {
   differenceTotals,
   formatCost,
   formatDelta,
+  formatUnitsAndGrams,
 } from '@dispensary/domain';
 
 import { Row } from '@/components';
@@ -23,25 +24,21 @@ export function DifferenceTotals({
 }) {
   const totals = differenceTotals(differences);
   return SIDES.map(({ side, label, tone }) => {
-    const { packages, withoutCost, each, gram, cost } = totals[side];
-    if (packages === 0) return null;
-    const isPartlyCosted = withoutCost > 0 && withoutCost < packages;
+    const { count, uncosted, cost } = totals[side];
+    if (count === 0) return null;
+    const isPartlyCosted = uncosted > 0 && uncosted < count;
     return (
       <Row
         key={side}
         label={label}
         detail={joinDetails(
-          countOf(packages, 'package'),
-          isPartlyCosted && `${withoutCost} with no cost`,
+          countOf(count, 'package'),
+          isPartlyCosted && `${uncosted} with no cost`,
         )}
-        value={joinDetails(
-          each !== 0 &&
-            `${formatDelta(each, 'each')} ${Math.abs(each) === 1 ? 'unit' : 'units'}`,
-          gram !== 0 && formatDelta(gram, 'gram'),
-        )}
+        value={formatUnitsAndGrams(totals[side], formatDelta)}
         valueTone={tone}
         valueDetail={
-          withoutCost < packages ? `${formatCost(cost)} at cost` : undefined
+          uncosted < count ? `${formatCost(cost)} at cost` : undefined
         }
       />
     );

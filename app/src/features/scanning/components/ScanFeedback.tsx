@@ -34,7 +34,11 @@ export function ScanFeedback({ lastScan, aiming }: Props) {
   const textColor = scan ? colors.onScan : VIEWFINDER.text;
   return (
     <View
-      style={[styles.frame, { borderColor: color ?? 'transparent' }]}
+      style={[
+        styles.frame,
+        scan && !aiming && styles.overNotice,
+        { borderColor: color ?? 'transparent' },
+      ]}
       aria-live="polite"
     >
       {aiming && <AimingGuide color={color ?? colors.scan} />}
@@ -52,7 +56,7 @@ export function ScanFeedback({ lastScan, aiming }: Props) {
           )}
           <Text
             variant="label"
-            numberOfLines={1}
+            numberOfLines={2}
             style={[styles.message, { color: textColor }]}
           >
             {scan?.message ?? 'Hold a code level in the frame'}
@@ -74,6 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
     pointerEvents: 'none',
   },
+  overNotice: { justifyContent: 'center', backgroundColor: VIEWFINDER.ground },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -44,7 +44,7 @@ export function ScanPanel({
     marginBottom: -insets.bottom,
     paddingBottom: Math.max(insets.bottom, space.md),
   };
-  const list = <View style={styles.fill}>{children}</View>;
+  const list = <View style={styles.list}>{children}</View>;
   return (
     <ScannerContext value={scanner.inputs}>
       <View style={styles.panel}>
@@ -80,6 +80,7 @@ export function ScanPanel({
 const styles = StyleSheet.create({
   panel: { flex: 1, flexDirection: 'row', paddingTop: space.xs },
   fill: { flex: 1 },
+  list: { flex: 1, paddingTop: space.xs },
   deskColumn: { width: 400 },
   dock: { flexShrink: 1, gap: space.md, padding: space.lg },
   phoneDock: {

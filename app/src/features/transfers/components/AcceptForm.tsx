@@ -15,10 +15,8 @@ import { FormModal, Group, PickerField, Row, TextField } from '@/components';
 import { unwrap, useApiMutation, useConnection } from '@/data';
 import { useRoomStock } from '@/features/moves/hooks/useRoomStock';
 
+import type { ReceivedQuantities } from '../slice';
 import { MANIFEST_NOTE } from '../wording';
-
-/** By package id. */
-export type ReceivedQuantities = Record<string, number>;
 
 const schema = z.object({
   roomId: idSchema,

@@ -9,7 +9,6 @@ import {
 } from '@dispensary/domain';
 
 import { GroupedList, Row } from '@/components';
-import { useGuardScans } from '@/features/moves/hooks/useGuardScans';
 import {
   ItemInHand,
   QuantityEntry,
@@ -18,18 +17,18 @@ import {
 } from '@/features/scanning';
 import { replace } from '@/navigation';
 
-import { AcceptForm, type ReceivedQuantities } from './AcceptForm';
+import { useReceivedQuantities } from '../useReceivedQuantities';
+import { AcceptForm } from './AcceptForm';
 
 const wornTag = (line: TransferLine) => line.newTag ?? line.sourceTag;
 
 /** T3: counts the arriving packages. No quantity is filled in unasked. */
 export function Receiving({ transfer }: { transfer: Transfer }) {
   const { lines } = transfer;
-  const [received, setReceived] = useState<ReceivedQuantities>({});
+  const { received, receive } = useReceivedQuantities(transfer.id);
   const [held, setHeld] = useState<TransferLine>();
   const [isAccepting, setAccepting] = useState(false);
   const counted = Object.keys(received).length;
-  const markSaved = useGuardScans(counted > 0);
 
   function onScan(code: string): ScanResult {
     const line = lineForTag(lines, code);
@@ -97,9 +96,7 @@ export function Receiving({ transfer }: { transfer: Transfer }) {
                 label="Received"
                 unit={held.unitOfMeasure}
                 value={received[held.packageId] ?? null}
-                onSave={({ quantity }) =>
-                  setReceived(all => ({ ...all, [held.packageId]: quantity }))
-                }
+                onSave={({ quantity }) => receive(held.packageId, quantity)}
                 shortcut={{ label: 'Matches', quantity: held.sentQty }}
                 prompt="focus"
               />
@@ -124,10 +121,7 @@ export function Receiving({ transfer }: { transfer: Transfer }) {
           transfer={transfer}
           received={received}
           onClose={() => setAccepting(false)}
-          onAccepted={() => {
-            markSaved();
-            replace('Transfer', { transferId: transfer.id });
-          }}
+          onAccepted={() => replace('Transfer', { transferId: transfer.id })}
         />
       )}
     </>

@@ -1,0 +1,128 @@
+import {
+  csvOf,
+  metrcExport,
+  tagOf,
+  xlsxOf,
+} from '../packages/stock-files/test/exports';
+import { chooseFile, download } from './support/files';
+import { button, checkScreen, expect, test } from './support/fixtures';
+import { field, picker, press, tab } from './support/forms';
+import { sees } from './support/review';
+import { inHand, typeCode, typeQuantity } from './support/scanning';
+
+async function confirmImport(page) {
+  await press(page, 'Import$');
+  await sees(page, /^Import as of/);
+  await press(page, 'Import$');
+  await expect(button(page, 'Start an audit')).toBeVisible();
+}
+
+test('a 3,000-row Metrc export is imported, audited, approved and pushed, while a second device follows', async ({
+  store,
+  regulator,
+  openAs,
+}) => {
+  const page = await openAs(store.manager);
+  const follower = await openAs(store.admin);
+  await press(page, 'Import');
+  await checkScreen(page, 'import');
+  await chooseFile(page, 'Packages.xlsx', await xlsxOf(metrcExport(3000)));
+  await sees(page, '3,000 rows');
+  await checkScreen(page, 'import-preview');
+  await confirmImport(page);
+  await checkScreen(page, 'import-result');
+
+  await tab(page, 'Home').click();
+  await press(page, 'Rooms', 'Vault.*1,000 packages', 'Audit room');
+  const [short, right] = [{ tag: tagOf(1) }, { tag: tagOf(7) }];
+  await typeCode(page, short.tag);
+  await typeQuantity(page, '3');
+  await typeCode(page, right.tag);
+  await press(inHand(page), 'Matches');
+  await press(page, 'Finish');
+  await picker(page, 'Reason').selectOption('damaged');
+  await press(page, 'Submit', 'Skip them');
+  await sees(page, '2 of 1,000');
+
+  await press(follower, 'Approvals.*1', 'Approve and push to regulator');
+  await sees(page, 'Pushed');
+  expect(await regulator.quantityOf(short)).toBe(3);
+  expect(await regulator.quantityOf(right)).toBe(11);
+});
+
+test('unusable rows need agreement, differences are shown, and a wrong file says why', async ({
+  store,
+  openAs,
+}) => {
+  const known = await store.addPackage({ tag: tagOf(1) });
+  const page = await openAs(store.manager);
+  await press(page, 'Import');
+  await chooseFile(
+    page,
+    'catalog.csv',
+    csvOf([
+      ['Product', 'SKU', 'Quantity'],
+      ['Mints', 'M-1', 4],
+    ]),
+  );
+  await sees(page, 'Nothing was loaded');
+
+  await chooseFile(
+    page,
+    'stock.csv',
+    csvOf(
+      metrcExport(3, {
+        describe: number => (number === 2 ? { Quantity: -1 } : {}),
+      }),
+    ),
+  );
+  await sees(page, 'Row 3');
+  await sees(page, 'book 10, file 5');
+  await expect(button(page, /^Import$/)).toBeDisabled();
+  await page.getByRole('switch', { name: 'Leave these rows out' }).click();
+  await press(page, 'Exported');
+  await field(page, 'Time').fill('noonish');
+  await press(page, 'Set time');
+  await sees(page, 'must be a time such as');
+  await checkScreen(page, 'import-problems');
+  await press(page, 'Keep as it was');
+  await confirmImport(page);
+  expect(await store.quantityOf(known)).toBe(5);
+  expect((await store.manager.get('/packages')).items).toHaveLength(2);
+});
+
+test('unknown columns are matched once and remembered, and the template imports', async ({
+  store,
+  openAs,
+}) => {
+  const ownFile = number =>
+    csvOf([
+      ['Etiqueta', 'Nombre', 'Cuenta'],
+      [tagOf(number), 'Mentas', 12],
+    ]);
+  const page = await openAs(store.manager);
+  await press(page, 'Import');
+  const template = await download(page, 'Get the template');
+  await chooseFile(page, 'own.csv', ownFile(1));
+  await picker(page, 'Product').selectOption('Nombre');
+  await picker(page, 'Quantity').selectOption('Cuenta');
+  await checkScreen(page, 'import-mapping');
+  await press(page, 'Preview');
+  await confirmImport(page);
+
+  const headers = template.bytes.toString().trim().split(',');
+  const filled = headers.map(
+    header =>
+      ({ Tag: tagOf(3), Product: 'Mints', Quantity: 12, Unit: 'each' })[
+        header
+      ] ?? '',
+  );
+  for (const file of [ownFile(2), csvOf([headers, filled])]) {
+    await page.goto('/import');
+    await chooseFile(page, 'own.csv', file);
+    await confirmImport(page);
+  }
+  expect(
+    (await store.manager.get('/packages')).items.map(item => item.quantity),
+  ).toEqual([12, 12, 12]);
+});
