@@ -3,7 +3,7 @@ import { apiClient } from '../scripts/apiClient.js';
 import { approvedAdjustment } from '../server/test/testRegulator';
 import { newTag } from '../server/test/testStore';
 import { chooseFile, download } from './support/files';
-import { button, checkScreen, expect, test } from './support/fixtures';
+import { checkScreen, expect, test } from './support/fixtures';
 import { dialog, field, press } from './support/forms';
 import { sees } from './support/review';
 import { sell } from './support/scanning';

@@ -1,4 +1,5 @@
 export * from './api';
+export * from './carry';
 export * from './counters';
 export * from './drafts';
 export * from './due';
@@ -8,7 +9,6 @@ export * from './lines';
 export * from './records';
 export * from './requests';
 export * from './resolve';
-export * from './review';
 export * from './scans';
 export * from './scope';
 export * from './submission';

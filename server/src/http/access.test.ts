@@ -152,11 +152,7 @@ function call(caller, [route, , bodyOf], ids, regulator) {
   const [method, path] = route
     .replace(/{(\w+)}/g, (_, name) => ids[name])
     .split(' ');
-  return caller.request(
-    method,
-    path,
-    method === 'GET' ? undefined : (bodyOf?.(ids, regulator) ?? {}),
-  );
+  return caller.request(method, path, bodyOf?.(ids, regulator));
 }
 
 test('every route refuses all others, changes nothing and reveals nothing', async ({

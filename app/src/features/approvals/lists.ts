@@ -1,5 +1,4 @@
 import {
-  costOf,
   type Discrepancy,
   groupBy,
   hasConflict,
