@@ -10,7 +10,6 @@ export const organizationSchema = z.object({
   autoApproveUnits: z.number(),
   createdAt: timeSchema,
 });
-export type Organization = z.infer<typeof organizationSchema>;
 
 export const userSchema = z.object({
   id: idSchema,
@@ -38,4 +37,3 @@ export const accessChangeSchema = z.object({
   changes: z.array(z.string()),
   at: timeSchema,
 });
-export type AccessChange = z.infer<typeof accessChangeSchema>;

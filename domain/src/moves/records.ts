@@ -12,4 +12,3 @@ export const roomMoveSchema = z.object({
   at: timeSchema,
   version: z.number(),
 });
-export type RoomMove = z.infer<typeof roomMoveSchema>;

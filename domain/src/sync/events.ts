@@ -1,4 +1,4 @@
-import type { ChangeKind, Changes } from './records';
+import type { ChangeKind } from './records';
 
 /** The event that carries one changed record of each kind. */
 export const CHANGE_EVENTS = {
@@ -21,17 +21,6 @@ export interface LocationAdvanced {
   /** How many records changed. Whoever has received fewer fetches them from /sync. */
   records: number;
 }
-
-export type ServerEvents = {
-  [Kind in ChangeKind as (typeof CHANGE_EVENTS)[Kind]]: (
-    record: Changes[Kind][number],
-    locationVersion: number,
-  ) => void;
-} & {
-  'location.advanced': (advance: LocationAdvanced) => void;
-  /** The user, organization or locations behind /me changed. */
-  'account.updated': () => void;
-};
 
 export type JoinResult =
   { ok: true } | { ok: false; code: string; message: string };

@@ -2,7 +2,7 @@ import { and, desc, eq, gte, not, type SQL } from 'drizzle-orm';
 
 import { indexBy } from '@dispensary/domain';
 
-import { readMany } from '../db/bulk';
+import { columnsOf, readMany } from '../db/bulk';
 import { submittedCounts } from '../db/schema';
 import type { Work } from '../work';
 
@@ -16,26 +16,20 @@ export async function readLatestCounts(
   since: string,
   filter?: SQL,
 ) {
-  const {
-    id,
-    packageId,
-    auditId,
-    transferId,
-    countedQty,
-    countedAt,
-    countedBy,
-    countedByName,
-  } = submittedCounts;
+  const { id, packageId, countedAt } = submittedCounts;
   const query = tx
     .selectDistinctOn([packageId], {
       countId: id,
       packageId,
-      auditId,
-      transferId,
-      countedQty,
       countedAt,
-      countedBy,
-      countedByName,
+      ...columnsOf(
+        submittedCounts,
+        'auditId',
+        'transferId',
+        'countedQty',
+        'countedBy',
+        'countedByName',
+      ),
     })
     .from(submittedCounts)
     .where(

@@ -22,6 +22,11 @@ export const anyOf = (
 ): SQL =>
   sql`${column} = any(${sql.param(values)}::${sql.raw(column.getSQLType())}[])`;
 
+export const columnsOf = <Table extends PgTable, Key extends keyof Table>(
+  table: Table,
+  ...keys: Key[]
+) => Object.fromEntries(keys.map(key => [key, table[key]])) as Pick<Table, Key>;
+
 function recordset(table: PgTable, rows: readonly object[], first: object) {
   const columns = Object.entries(getTableColumns(table))
     .filter(([key]) => key in first)

@@ -6,72 +6,18 @@ import { localDate } from '@dispensary/domain';
 
 import { test } from '../../test/apiTest';
 import {
+  attemptsOf,
+  push,
+  pushAll,
+  resolve,
+  sell,
+  statesOf,
+  writesTo,
+} from '../../test/pushing';
+import {
   approvedAdjustment,
   findDiscrepancies,
-  pushOutcome,
 } from '../../test/testRegulator';
-import { postMovements } from '../approvals/lateMovements';
-
-async function push({ manager }, discrepancy) {
-  return pushOutcome(
-    manager,
-    await manager.post(`/discrepancies/${discrepancy.id}/push`, {}),
-  );
-}
-
-async function pushAll({ manager, locationId }, discrepancies) {
-  await manager.post('/pushes', {
-    locationId,
-    ids: discrepancies.map(({ id }) => id),
-  });
-  const outcomes = [];
-  for (const item of discrepancies)
-    outcomes.push((await pushOutcome(manager, item)).pushStatus);
-  return outcomes;
-}
-
-async function attemptsOf({ manager }, { id }) {
-  const { items } = await manager.get(`/push-attempts?discrepancyId=${id}`);
-  return items.sort((a, b) => a.sequence - b.sequence);
-}
-
-const statesOf = async (store, discrepancy) =>
-  (await attemptsOf(store, discrepancy)).map(({ state }) => state);
-
-async function resolve(store, discrepancy, resolution) {
-  const { id } = (await attemptsOf(store, discrepancy)).at(-1);
-  return pushOutcome(
-    store.manager,
-    await store.manager.post(`/push-attempts/${id}/resolve`, { resolution }),
-  );
-}
-
-const sell = (
-  { manager, locationId },
-  { packageId },
-  quantity,
-  minutesAgo = 0,
-) =>
-  manager.transact(work =>
-    postMovements(work, locationId, [
-      {
-        id: randomUUID(),
-        packageId,
-        kind: 'sale',
-        change: -quantity,
-        at: new Date(Date.now() - minutesAgo * 60_000).toISOString(),
-      },
-    ]),
-  );
-
-const writesTo = ({ calls }) =>
-  calls.filter(({ method }) => method === 'POST').length;
-
-/** Only the first write meets the fault. */
-const failOnce = (regulator, mode) =>
-  regulator.setMode(({ method }) =>
-    method === 'POST' && writesTo(regulator) === 1 ? mode : 'ok',
-  );
 
 describe('P1: who pushes, and what', () => {
   test('acceptance check 5: a push goes from queued to pushed, with its time', async ({
@@ -217,140 +163,6 @@ describe('P2: what is sent', () => {
     });
     expect((await push(store, adjustment)).pushError).toContain('real tag');
     expect(writesTo(regulator)).toBe(0);
-  });
-});
-
-describe('P3: once only', () => {
-  test.for([
-    ['error', 'simulating an outage'],
-    ['reject', 'on hold'],
-    ['unauthorized', 'denied access'],
-  ])(
-    'acceptance check 6: in mode %s the push fails with the cause, and a retry succeeds',
-    async ([mode, cause], { store, regulator }) => {
-      const adjustment = await approvedAdjustment(store);
-      regulator.setMode(mode);
-      expect(await push(store, adjustment)).toMatchObject({
-        pushStatus: 'failed',
-        pushError: expect.stringContaining(cause),
-      });
-      regulator.setMode('ok');
-      expect(await push(store, adjustment)).toMatchObject({
-        pushStatus: 'pushed',
-        pushError: null,
-      });
-      expect(await regulator.quantityOf(adjustment)).toBe(8);
-    },
-  );
-
-  test.for(['apply-then-drop', 'apply-then-error', 'throttle', 'slow', 'lag'])(
-    '10 with −2 ends at 8 in mode %s',
-    async (mode, { store, regulator }) => {
-      const adjustment = await approvedAdjustment(store);
-      regulator.setMode(mode);
-      expect((await push(store, adjustment)).pushStatus).toBe('pushed');
-      expect(await regulator.quantityOf(adjustment)).toBe(8);
-    },
-  );
-
-  test('a request that was lost is sent again, but only after the settling time', async ({
-    store,
-    regulator,
-  }) => {
-    const adjustment = await approvedAdjustment(store);
-    failOnce(regulator, 'drop');
-    await push(store, adjustment);
-    const [lost, resent] = await attemptsOf(store, adjustment);
-    expect([lost.state, resent.state]).toEqual(['failed', 'pushed']);
-    expect(resent.sentAt > lost.settlesAt).toBe(true);
-    expect(await regulator.quantityOf(adjustment)).toBe(8);
-  });
-
-  test('each send is on record before it leaves, and three are the most', async ({
-    store,
-    regulator,
-  }) => {
-    const adjustment = await approvedAdjustment(store);
-    const onRecord = [];
-    regulator.onCall = async ({ method }) =>
-      method === 'POST' &&
-      onRecord.push((await statesOf(store, adjustment)).at(-1));
-    regulator.setMode('error-on-write');
-    expect((await push(store, adjustment)).pushError).toMatch(
-      /outage.*not applied/,
-    );
-    expect(onRecord).toEqual(['sent', 'sent', 'sent']);
-  });
-
-  test('applied without a trace: undetermined, never resent, and the approver decides', async ({
-    store,
-    regulator,
-  }) => {
-    const item = await store.addPackage();
-    const adjustment = await approvedAdjustment(store, { item });
-    failOnce(regulator, 'apply-then-hide');
-    expect((await push(store, adjustment)).pushError).toMatch(
-      /undetermined.*10 before.*8 now/,
-    );
-    expect((await push(store, adjustment)).pushError).toContain('undetermined');
-
-    const next = await approvedAdjustment(store, { item, counted: 7 });
-    expect((await push(store, next)).pushError).toContain(
-      'Settle that one first',
-    );
-    await expect(
-      resolve(store, adjustment, 'sendAnyway'),
-    ).rejects.toMatchObject({ code: 'not_a_choice' });
-    expect((await resolve(store, adjustment, 'markSent')).pushStatus).toBe(
-      'pushed',
-    );
-    await push(store, next);
-    expect(await regulator.quantityOf(item)).toBe(7);
-  });
-
-  test('a mistaken "not applied" is caught by the quantity, and later by the history', async ({
-    store,
-    regulator,
-  }) => {
-    const adjustment = await approvedAdjustment(store);
-    failOnce(regulator, 'apply-then-hide');
-    await push(store, adjustment);
-    expect((await resolve(store, adjustment, 'sendAgain')).pushError).toContain(
-      'already has',
-    );
-    regulator.account.adjustments[0].listedFrom = 0;
-    expect((await resolve(store, adjustment, 'sendAnyway')).pushStatus).toBe(
-      'pushed',
-    );
-    expect(writesTo(regulator)).toBe(1);
-  });
-
-  test('a sale that hides an applied gain does not lead to a resend', async ({
-    store,
-    regulator,
-  }) => {
-    const adjustment = await approvedAdjustment(store, { counted: 12 });
-    failOnce(regulator, 'apply-then-hide');
-    regulator.onCall = ({ method }) =>
-      method === 'POST' && sell(store, adjustment, 2);
-    expect((await push(store, adjustment)).pushError).toContain('undetermined');
-    expect(await regulator.quantityOf(adjustment)).toBe(10);
-  });
-
-  test('an outage after the send leaves it undetermined, and checking again finds it', async ({
-    store,
-    regulator,
-  }) => {
-    const adjustment = await approvedAdjustment(store);
-    regulator.setMode(({ method }) =>
-      method === 'GET' && writesTo(regulator) ? 'error' : 'apply-then-drop',
-    );
-    expect((await push(store, adjustment)).pushError).toMatch(
-      /undetermined.*outage/,
-    );
-    regulator.setMode('ok');
-    expect((await push(store, adjustment)).pushStatus).toBe('pushed');
-    expect(writesTo(regulator)).toBe(1);
   });
 });
 

@@ -9,40 +9,30 @@ import {
   toLoss,
 } from '@dispensary/domain';
 
-import { readMany } from '../db/bulk';
+import { columnsOf, readMany } from '../db/bulk';
 import { audits, discrepancies, submittedCounts } from '../db/schema';
 import type { Work } from '../work';
 import { type Letterhead, readLetterhead } from './letterhead';
 
 async function readLosses({ tx }: Work, head: Letterhead, range: DateRange) {
-  const {
-    id,
-    tag,
-    productName,
-    unitOfMeasure,
-    unitCost,
-    delta,
-    reversedDelta,
-    reason,
-    roomId,
-    countedAt,
-    countedBy,
-    countedByName,
-  } = discrepancies;
+  const { delta, reversedDelta, countedAt } = discrepancies;
   const query = tx
     .select({
-      id,
-      tag,
-      productName,
-      unitOfMeasure,
-      unitCost,
       delta,
       reversedDelta,
-      reason,
-      roomId,
       countedAt,
-      countedBy,
-      countedByName,
+      ...columnsOf(
+        discrepancies,
+        'id',
+        'tag',
+        'productName',
+        'unitOfMeasure',
+        'unitCost',
+        'reason',
+        'roomId',
+        'countedBy',
+        'countedByName',
+      ),
     })
     .from(discrepancies)
     .where(

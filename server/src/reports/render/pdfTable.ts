@@ -15,6 +15,7 @@ import { type Cell, type Column, isNumeric, type Table } from './report';
 const PADDING = 3;
 const TEXT_SIZE = 8;
 const CODE_SIZE = 7.5;
+const SHORT_WORD = 4;
 const LINE_HEIGHT = 9.5;
 
 function textOf(cell: Cell | undefined, { kind }: Column) {
@@ -24,27 +25,58 @@ function textOf(cell: Cell | undefined, { kind }: Column) {
   return (kind === 'change' ? formatDelta : formatQuantity)(cell, 'each');
 }
 
-function placeColumns(pdf: Pdf, columns: Column[]) {
-  const scale =
-    contentWidth(pdf) / columns.reduce((sum, column) => sum + column.width, 0);
+const setFontOf = (pdf: Pdf, { kind }: Column, isHeader: boolean) =>
+  kind === 'code' && !isHeader
+    ? pdf.font('Courier', CODE_SIZE)
+    : pdf.font(isHeader ? 'bold' : 'regular', TEXT_SIZE);
+
+const longest = (texts: string[]) =>
+  texts.reduce((a, b) => (b.length > a.length ? b : a));
+
+/** Figures, tags and short words get just the width they need, and never wrap. Prose has none of its own. */
+function ownWidth(pdf: Pdf, column: Column, cells: (Cell | undefined)[]) {
+  const text = longest(cells.map(cell => textOf(cell, column)));
+  if (!column.kind && text.length > SHORT_WORD) return 0;
+  const header = longest(column.header.split(' '));
+  return (
+    3 * PADDING +
+    Math.max(
+      setFontOf(pdf, column, true).widthOfString(header),
+      setFontOf(pdf, column, false).widthOfString(text),
+    )
+  );
+}
+
+function placeColumns(pdf: Pdf, { columns, rows }: Table) {
+  const sized = columns.map((column, index) => ({
+    ...column,
+    own: ownWidth(
+      pdf,
+      column,
+      rows.map(row => row[index]),
+    ),
+  }));
+  const spare = sized.reduce((rest, { own }) => rest - own, contentWidth(pdf));
+  const shares = sized.reduce(
+    (sum, { own, width }) => sum + (own ? 0 : width),
+    0,
+  );
   let left = MARGIN;
-  return columns.map(column => {
-    const x = left + PADDING;
-    left += column.width * scale;
-    return { ...column, x, room: column.width * scale - 2 * PADDING };
+  return sized.map(column => {
+    const width = column.own || (spare * column.width) / shares;
+    left += width;
+    return { ...column, x: left - width + PADDING, room: width - 2 * PADDING };
   });
 }
+
 type Placed = ReturnType<typeof placeColumns>;
 
 function measureRow(pdf: Pdf, columns: Placed, row: Cell[], isHeader = false) {
   const cells = columns.map((column, index) => {
     const text = textOf(row[index], column);
-    const setFont = () =>
-      column.kind === 'code' && !isHeader
-        ? pdf.font('Courier', CODE_SIZE)
-        : pdf.font(isHeader ? 'bold' : 'regular', TEXT_SIZE);
+    const setFont = () => setFontOf(pdf, column, isHeader);
     const textWidth = setFont().widthOfString(text);
-    const wraps = textWidth > column.room;
+    const wraps = (isHeader || !column.own) && textWidth > column.room;
     const height = wraps
       ? pdf.heightOfString(text, { width: column.room })
       : LINE_HEIGHT;
@@ -93,7 +125,7 @@ export async function drawTable(pdf: Pdf, table: Table) {
   pdf.y += 4;
   if (table.rows.length === 0) return void pdf.font('regular', 9).text('None.');
 
-  const columns = placeColumns(pdf, table.columns);
+  const columns = placeColumns(pdf, table);
   const header = measureRow(
     pdf,
     columns,

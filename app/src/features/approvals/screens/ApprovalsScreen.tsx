@@ -14,6 +14,7 @@ import {
 } from '@/components';
 import { useApiQuery, useCopyState, useLocation, useUser } from '@/data';
 import { QueryState } from '@/features/sync';
+import { useSelection } from '@/hooks/useSelection';
 import { navigate, type RouteParams } from '@/navigation';
 import { useIsDesk } from '@/theme';
 
@@ -25,7 +26,6 @@ import { Totals } from '../components/Totals';
 import { useApprovalsList } from '../hooks/useApprovalsList';
 import { useDecider } from '../hooks/useDecider';
 import { useOpenRow } from '../hooks/useOpenRow';
-import { useSelection } from '../hooks/useSelection';
 import { useSourceTitle } from '../hooks/useSourceTitle';
 import { LIST_NAMES, type ListName, LISTS, SORTS } from '../lists';
 
@@ -93,12 +93,12 @@ function Approvals({ firstList }: { firstList: ListName }) {
               {
                 icon: 'close',
                 label: 'Stop selecting',
-                onPress: selection.stop,
+                onPress: selection.end,
               },
             ]
           : [
               ...(canSelect
-                ? [{ label: 'Select', onPress: selection.start }]
+                ? [{ label: 'Select', onPress: () => selection.begin() }]
                 : []),
               sortAction,
             ]
@@ -128,7 +128,7 @@ function Approvals({ firstList }: { firstList: ListName }) {
         value={listName}
         onChange={name => {
           setListName(name);
-          selection.stop();
+          selection.end();
         }}
       />
       <QueryState query={copy}>
@@ -193,7 +193,7 @@ function Approvals({ firstList }: { firstList: ListName }) {
           onCancel={() => decider.setReview(undefined)}
           onDone={() => {
             decider.setReview(undefined);
-            selection.stop();
+            selection.end();
           }}
         />
       )}

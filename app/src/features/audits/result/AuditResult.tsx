@@ -16,12 +16,12 @@ import { Banner, Button, Screen } from '@/components';
 import { useApiQuery, useRecords } from '@/data';
 import { QueryState } from '@/features/sync';
 import { formatDate } from '@/format';
+import { useSelection } from '@/hooks/useSelection';
 
 import { FoldedList } from '../components/FoldedList';
 import { StartAuditButton } from '../components/StartAuditButton';
 import { useAuditTitle } from '../hooks/useAuditTitle';
 import { useLineSearch } from '../hooks/useLineSearch';
-import { useSelection } from '../hooks/useSelection';
 import { joinDetails } from '../wording';
 import { ResultRow } from './ResultRow';
 import { ResultSheet } from './ResultSheet';

@@ -1,8 +1,8 @@
 import type { AuditLine } from '@dispensary/domain';
 
 import { PickerRow } from '@/components';
+import type { Selection } from '@/hooks/useSelection';
 
-import type { Selection } from '../hooks/useSelection';
 import { REASON_OPTIONS } from './reasons';
 import type { LineProps } from './reviewActions';
 

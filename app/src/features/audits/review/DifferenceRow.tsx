@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button, PickerRow } from '@/components';
+import type { Selection } from '@/hooks/useSelection';
 import { space } from '@/theme';
 
-import type { Selection } from '../hooks/useSelection';
 import { CountedRow } from './CountedRow';
 import { identityOf } from './LineRow';
 import { REASON_OPTIONS } from './reasons';

@@ -4,13 +4,13 @@ import { type AuditLine, countOf, mayAbandon } from '@dispensary/domain';
 
 import { Button, Group, Row, Screen } from '@/components';
 import { useUser } from '@/data';
+import { useSelection } from '@/hooks/useSelection';
 import { navigate } from '@/navigation';
 
 import { FoldedList, type FoldedSection } from '../components/FoldedList';
 import type { AuditCount } from '../hooks/useAuditCount';
 import { useAuditTitle } from '../hooks/useAuditTitle';
 import { useLineSearch } from '../hooks/useLineSearch';
-import { useSelection } from '../hooks/useSelection';
 import { BulkReasonRow } from './BulkReasonRow';
 import { CountedRow } from './CountedRow';
 import { DifferenceRow } from './DifferenceRow';

@@ -10,6 +10,7 @@ import {
 import { Banner, confirm, Screen, SwitchRow } from '@/components';
 import { useApiMutation, useUser } from '@/data';
 import { formatDateTime } from '@/format';
+import { replace } from '@/navigation';
 
 import { ApplyFooter } from './ApplyFooter';
 import { ColumnsGroup } from './ColumnsGroup';
@@ -21,22 +22,14 @@ import {
   SummaryTiles,
 } from './ImportFindings';
 import { AGREE_TO_LEAVE_OUT, ProblemsGroup } from './ProblemsGroup';
-
-interface Props {
-  preview: ImportPreview;
-  onPreview: (preview: ImportPreview) => void;
-  onApplied: () => void;
-  onChangeColumns: () => void;
-  onCancel: () => void;
-}
+import type { PreviewStepProps } from './UploadSteps';
 
 export function ImportPreviewStep({
   preview,
   onPreview,
-  onApplied,
   onChangeColumns,
   onCancel,
-}: Props) {
+}: PreviewStepProps<ImportPreview>) {
   const { summary } = preview;
   const params = { id: preview.id };
   const isApprover = useUser().canApproveDiscrepancies;
@@ -66,7 +59,7 @@ export function ImportPreviewStep({
       params,
       body: { leaveOutProblems, acceptChanges: changes > 0 },
     });
-    if (!error) onApplied();
+    if (!error) replace('ImportResult', { importId: preview.id });
     // The book has changed since the preview, and there is something new to decide.
     else if (error.status === 409) await revise({});
   }

@@ -16,7 +16,6 @@ import { useApiMutation, useLocation } from '@/data';
 import { formatDateTime } from '@/format';
 import { goBack, replace } from '@/navigation';
 
-import type { UploadRequest } from '../hooks/useFileUpload';
 import { ApplyFooter } from './ApplyFooter';
 import { ColumnsGroup } from './ColumnsGroup';
 import { ListedGroup } from './ListedGroup';
@@ -25,22 +24,15 @@ import {
   ProblemsGroup,
   renderProblem,
 } from './ProblemsGroup';
-
-interface Props {
-  request: UploadRequest;
-  file: SalesFile;
-  onRecorded: (file: SalesFile) => void;
-  onChangeColumns: () => void;
-  onCancel: () => void;
-}
+import type { PreviewStepProps } from './UploadSteps';
 
 export function SalesPreviewStep({
   request: { query, body },
-  file,
-  onRecorded,
+  preview: file,
+  onPreview,
   onChangeColumns,
   onCancel,
-}: Props) {
+}: PreviewStepProps<SalesFile>) {
   const { timeZone } = useLocation();
   const { run, isRunning, error } = useApiMutation(api.uploadSalesFile);
   const [leaveOut, setLeaveOut] = useState(false);
@@ -52,7 +44,7 @@ export function SalesPreviewStep({
       query: { ...query, apply: 'true', leaveOutProblems: String(leaveOut) },
       body,
     });
-    if (!result.error) onRecorded(result.data);
+    if (!result.error) onPreview(result.data);
   }
 
   const footer = isPreview ? (

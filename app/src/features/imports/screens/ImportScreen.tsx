@@ -3,12 +3,10 @@ import { api, countOf } from '@dispensary/domain';
 import { Group, Row } from '@/components';
 import { useApiMutation, useApiQuery, useLocation } from '@/data';
 import { formatDateTime } from '@/format';
-import { navigate, replace } from '@/navigation';
+import { navigate } from '@/navigation';
 
-import { ChooseFileStep } from '../components/ChooseFileStep';
 import { ImportPreviewStep } from '../components/ImportPreviewStep';
-import { MappingStep } from '../components/MappingStep';
-import { useFileUpload } from '../hooks/useFileUpload';
+import { UploadSteps } from '../components/UploadSteps';
 
 function RecentImports() {
   const { data } = useApiQuery(api.listImports, {
@@ -32,46 +30,9 @@ function RecentImports() {
 
 export function ImportScreen() {
   const upload = useApiMutation(api.uploadImport);
-  const { step, setStep, error, choose, sendMapped, restart } = useFileUpload(
-    upload.run,
+  return (
+    <UploadSteps kind="stock" upload={upload} PreviewStep={ImportPreviewStep}>
+      <RecentImports />
+    </UploadSteps>
   );
-
-  switch (step.name) {
-    case 'choose':
-      return (
-        <ChooseFileStep
-          kind="stock"
-          upload={upload}
-          error={error}
-          onChoose={choose}
-        >
-          <RecentImports />
-        </ChooseFileStep>
-      );
-    case 'map':
-      return (
-        <MappingStep
-          kind="stock"
-          filename={step.request.query.filename}
-          question={step.question}
-          message={step.message}
-          onSubmit={mapping => sendMapped(step.request, mapping)}
-          onCancel={restart}
-        />
-      );
-    case 'preview':
-      return (
-        <ImportPreviewStep
-          preview={step.preview}
-          onPreview={preview => setStep({ ...step, preview })}
-          onApplied={() =>
-            replace('ImportResult', { importId: step.preview.id })
-          }
-          onChangeColumns={() =>
-            setStep({ ...step, name: 'map', question: step.preview.columns })
-          }
-          onCancel={restart}
-        />
-      );
-  }
 }
