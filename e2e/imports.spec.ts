@@ -4,6 +4,8 @@ import {
   tagOf,
   xlsxOf,
 } from '../packages/stock-files/test/exports';
+import { storeDay } from '../server/test/storeDay';
+import { findDiscrepancies } from '../server/test/testRegulator';
 import { chooseFile, download } from './support/files';
 import { button, checkScreen, expect, test } from './support/fixtures';
 import { field, picker, press, tab } from './support/forms';
@@ -125,4 +127,39 @@ test('unknown columns are matched once and remembered, and the template imports'
   expect(
     (await store.manager.get('/packages')).items.map(item => item.quantity),
   ).toEqual([12, 12, 12]);
+});
+
+test('I2: an import after a count asks when the stock moved, in Review and in Approvals', async ({
+  store,
+  openAs,
+}) => {
+  const { manager, locationId } = store;
+  const [submitted, open] = await store.addPackages([
+    { name: 'Mints' },
+    { name: 'Vape' },
+  ]);
+  await findDiscrepancies(store, [[submitted, 8]]);
+  const audit = await storeDay(store).startAudit();
+  await audit.count(open, 8);
+  const file = csvOf([
+    ['Tag', 'Product', 'Quantity'],
+    ...[submitted, open].map(({ tag, productName }) => [tag, productName, 8]),
+  ]);
+  await manager.post(
+    `/imports/${(await manager.post(`/imports?locationId=${locationId}`, file)).id}/apply`,
+  );
+
+  const page = await openAs(manager);
+  await press(page, 'Approvals', 'Compare with the import');
+  await checkScreen(page, 'import-overlap');
+  await press(page, '−2 moved before the count');
+  await sees(page, 'Imported change dated before the count');
+  await page.goto(`${audit.path}/review`);
+  await checkScreen(page, 'review-import');
+  await press(page, 'All before the count');
+  await sees(page, 'No differences');
+  expect([
+    await store.quantityOf(submitted),
+    await store.quantityOf(open),
+  ]).toEqual([8, 8]);
 });

@@ -2,6 +2,7 @@ import { formatRetailId } from '@dispensary/domain';
 
 import { code128, qrCode, upcA } from './support/camera';
 import { button, checkScreen, DESK, expect } from './support/fixtures';
+import { picker } from './support/forms';
 import {
   auditLine,
   cameraTest as test,
@@ -41,7 +42,12 @@ test('acceptance check 2: a tag read by the camera and counted as 8 makes a pend
   await quantityField(page).click();
   await button(page.getByRole('group', { name: 'Keypad' }), '8').click();
   await button(page, 'Finish').click();
-  await expect(page).toHaveURL(/review/);
+  await picker(page, 'Reason').selectOption('miscount');
+  await button(page, 'Submit').click();
+  await expect(button(page, /^Blue Dream.*−2.*Pending/)).toBeVisible();
+  expect((await store.manager.get('/discrepancies')).items).toMatchObject([
+    { status: 'pending', delta: -2, reason: 'miscount' },
+  ]);
 });
 
 test('acceptance check 11: with the camera denied, the manual field works', async ({

@@ -95,3 +95,16 @@ test('a draft under a fresh tag is sent later, and cancelling restores the stock
   await sees(page, 'Cancelled');
   expect(await store.quantityOf(item)).toBe(10);
 });
+
+test('a mistyped quantity does not fall back to the whole package', async ({
+  store,
+  openAs,
+}) => {
+  const [first, second] = await store.addPackages([{}, {}]);
+  const page = await openAs(store.manager);
+  await pack(page, first, '50');
+  await typeCode(page, second.tag);
+  await sees(page, 'How much?');
+  await press(page, 'Next');
+  await sees(page, 'Enter how much of this package to send');
+});

@@ -8,5 +8,8 @@ await whenChanged(['package-lock.json'], 'node_modules/.installed', () => {
   const verb = existsSync(join(root, 'node_modules'))
     ? 'install --no-save'
     : 'ci';
+  console.error(
+    'Installing the libraries. The first time takes a minute or two.',
+  );
   run(`npm ${verb} --include=dev --ignore-scripts --loglevel=error`);
 });

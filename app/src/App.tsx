@@ -1,7 +1,8 @@
 import { KitProvider, ScreenChromeContext } from '@/components';
-import { useSessionKey, useSessionStage } from '@/data';
+import { useOptionalLocation, useSessionKey, useSessionStage } from '@/data';
 import { DataProvider, WorkspaceGate } from '@/features/session';
 import { OfflineBanner, SyncEffects, SyncStatusButton } from '@/features/sync';
+import { storeClock } from '@/format';
 import { Navigation } from '@/navigation/Navigation';
 
 const chromeByStage = {
@@ -16,6 +17,7 @@ const chromeByStage = {
 /** Mounted afresh for each user and location, so that nothing of the last remains. */
 function SessionScreens() {
   const stage = useSessionStage();
+  storeClock.timeZone = useOptionalLocation()?.timeZone;
   return (
     <KitProvider key={useSessionKey()}>
       <ScreenChromeContext value={chromeByStage[stage]}>

@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
+import { localDateTime } from '@dispensary/domain';
+
 dayjs.extend(relativeTime);
 
 /** "Jan 6", with the year when it is not this one. */
@@ -9,8 +11,22 @@ export const formatDate = (at: string) =>
 
 export const formatTime = (at: string) => dayjs(at).format('h:mm A');
 
+const deviceZone = new Intl.DateTimeFormat('en-US', { timeZoneName: 'short' });
+
+/** The open location's time zone. */
+export const storeClock: { timeZone?: string } = {};
+
+/** Times are the device's, so they name its zone when the store's clocks show another. */
+function zoneSuffix(at: string) {
+  const { timeZone } = storeClock;
+  const differs =
+    timeZone &&
+    localDateTime(at, timeZone) !== dayjs(at).format('YYYY-MM-DD HH:mm');
+  return differs ? ` ${deviceZone.format(new Date(at)).split(' ').pop()}` : '';
+}
+
 export const formatDateTime = (at: string) =>
-  `${formatDate(at)}, ${formatTime(at)}`;
+  `${formatDate(at)}, ${formatTime(at)}${zoneSuffix(at)}`;
 
 /** "5 minutes ago". A server clock that runs ahead gives "just now". */
 export const formatAgo = (at: string) =>

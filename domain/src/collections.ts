@@ -25,3 +25,7 @@ export const indexById = <Item extends { id: string }>(items: Iterable<Item>) =>
   indexBy(items, item => item.id);
 
 export const unique = <Item>(items: Iterable<Item>) => [...new Set(items)];
+
+/** For forms, queries and settings, where an empty value means none. */
+export const withoutBlanks = (values: object) =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value));

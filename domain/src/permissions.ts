@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-export const roleSchema = z.enum(['associate', 'manager', 'admin']);
+export const roleSchema = z.enum(
+  ['associate', 'manager', 'admin'],
+  'must be associate, manager or admin',
+);
 export type Role = z.infer<typeof roleSchema>;
 
 /** Who may call an endpoint. "feed" takes a manager's token or a feed key. */

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-export const unitOfMeasureSchema = z.enum(['each', 'gram']);
+export const unitOfMeasureSchema = z.enum(
+  ['each', 'gram'],
+  'must be each or gram',
+);
 export type UnitOfMeasure = z.infer<typeof unitOfMeasureSchema>;
 
 export const MAX_QUANTITY = 100_000_000;
@@ -18,6 +21,10 @@ export const subtractQuantity = (a: number, b: number) => addQuantity(a, -b);
 
 export const sumQuantities = (quantities: readonly number[]) =>
   quantities.reduce(addQuantity, 0);
+
+/** As much of an amount as lies between 0 and a bound of either sign. */
+export const upTo = (amount: number, bound: number) =>
+  Math.min(Math.max(amount, Math.min(bound, 0)), Math.max(bound, 0));
 
 export const quantitySchema = z
   .number('must be a number')

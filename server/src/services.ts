@@ -35,7 +35,8 @@ export async function openServices(config: Config) {
     services,
     async close() {
       await services.pushWorker.stop();
-      await live.io.close();
+      // A command's socket.io was never attached to a server, and cannot be closed whole.
+      await (live.io.engine ? live.io : live.io.of('/').adapter).close();
       await sharing?.close();
       await database.close();
     },

@@ -120,6 +120,11 @@ export const AT_A_LOCATION = [
     APPROVERS,
     id => ({ countId: id.pending }),
   ],
+  [
+    'POST /discrepancies/{pending}/date-import',
+    APPROVERS,
+    () => ({ beforeCount: true }),
+  ],
   ['POST /discrepancies/{approved}/push', APPROVERS],
   ['POST /discrepancies/approve', APPROVERS, id => ({ ids: [id.pending] })],
   [

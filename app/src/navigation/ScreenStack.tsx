@@ -12,6 +12,7 @@ import {
 import { ScreenChromeContext } from '@/components';
 import { useIsDesk } from '@/theme';
 
+import { AccessGate } from './AccessGate';
 import { goBack } from './actions';
 import { CrashBoundary } from './CrashBoundary';
 import type { NamedScreen } from './types';
@@ -59,7 +60,13 @@ function RoutedScreen({
   );
   return (
     <ScreenChromeContext value={chrome}>
-      <CrashBoundary>{content}</CrashBoundary>
+      <CrashBoundary>
+        {screen.access ? (
+          <AccessGate access={screen.access}>{content}</AccessGate>
+        ) : (
+          content
+        )}
+      </CrashBoundary>
     </ScreenChromeContext>
   );
 }

@@ -19,6 +19,8 @@ export interface ScreenDefinition<Props = object> {
   /** Receives the route's parameters as props. */
   component: ComponentType<Props>;
   path: string;
+  /** Others who open its URL are told whom it is for. */
+  access?: 'manager' | 'approver' | 'admin';
   /** `fullScreen` hides the tab bar on phones. */
   presentation?: 'modal' | 'fullScreen';
   /** The tab that a link or a reload opens it in; Home by default. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { endpoint, readEndpoints } from '../endpoint';
 import {
   batchOf,
+  flagSchema,
   idSchema,
   listQuerySchema,
   locationQuerySchema,
@@ -106,6 +107,14 @@ export const approvalsApi = {
     summary: 'Choose which of the counts that disagree stands',
     access: 'approver',
     body: z.object({ countId: idSchema }),
+    response: discrepancySchema,
+  }),
+  dateImport: endpoint({
+    method: 'POST',
+    path: '/discrepancies/:id/date-import',
+    summary: "Say whether a later import's change happened before the count",
+    access: 'approver',
+    body: z.object({ beforeCount: flagSchema }),
     response: discrepancySchema,
   }),
   approveDiscrepancies: endpoint({

@@ -1,6 +1,7 @@
 import { addQuantity, formatDelta, formatQuantity } from '../quantity';
 import {
   hasConflict,
+  importOverlap,
   type Signature,
   standingCounts,
   withDecision,
@@ -40,6 +41,13 @@ export function approvalProblem(
     return {
       code: 'counts_disagree',
       message: 'The counts disagree. Choose which one stands first.',
+    };
+  }
+  if (importOverlap(discrepancy) !== 0) {
+    return {
+      code: 'import_overlap',
+      message:
+        'An import since the count may have booked this difference already. Say whether it did, or ask for a recount.',
     };
   }
   if (addQuantity(bookQty, delta) < 0) {

@@ -1,5 +1,6 @@
 import type { Package } from '../catalog/records';
 import { SYSTEM } from '../fields';
+import { upTo } from '../quantity';
 import type {
   DecisionRule,
   Discrepancy,
@@ -24,6 +25,7 @@ export type CountSource = Pick<
 export const findingOf = (count: Finding): Finding => ({
   countId: count.countId,
   expectedQty: count.expectedQty,
+  rawQty: count.rawQty,
   countedQty: count.countedQty,
   delta: count.delta,
   reason: count.reason,
@@ -56,6 +58,7 @@ export const openDiscrepancy = (
   unitCost: pkg.unitCost,
   createdAt,
   otherCounts: [],
+  importedSince: 0,
   holds: [],
   status: 'pending',
   decidedBy: null,
@@ -119,6 +122,14 @@ export const standingCounts = (discrepancy: Discrepancy): Finding[] => [
 export const hasConflict = ({ status, delta, otherCounts }: Discrepancy) =>
   status === 'pending' &&
   otherCounts.some(count => !count.setAside && count.delta !== delta);
+
+/** I2: the part of a pending difference that a later import may have booked already. */
+export const importOverlap = ({ status, importedSince, delta }: Discrepancy) =>
+  status === 'pending' ? upTo(importedSince, delta) : 0;
+
+/** Its delta is not known until an approver has answered a question. */
+export const isInDoubt = (discrepancy: Discrepancy) =>
+  hasConflict(discrepancy) || importOverlap(discrepancy) !== 0;
 
 /** Makes one of its counts the one whose delta the discrepancy proposes. */
 export const withLeadingCount = (

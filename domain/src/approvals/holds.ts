@@ -1,6 +1,7 @@
 import { addQuantity, costOf, toHundredths } from '../quantity';
 import {
   hasConflict,
+  importOverlap,
   signedBySystem,
   standingCounts,
   withDecision,
@@ -89,6 +90,7 @@ function holdsOn(
     ),
     secondApprover: needsTwoApprovers(discrepancy, rules),
     conflict: hasConflict(discrepancy),
+    import: importOverlap(discrepancy) !== 0,
     belowZero: addQuantity(bookQty, delta) < 0,
   };
   return holdSchema.options.filter(hold => applies[hold]);

@@ -4,6 +4,7 @@ import {
   MAX_QUANTITY,
   subtractQuantity,
   sumQuantities,
+  upTo,
 } from '../quantity';
 import {
   byCountTime,
@@ -31,12 +32,13 @@ export interface CountedHistory {
     Pick<
       Finding,
       | 'countId'
+      | 'rawQty'
       | 'countedQty'
       | 'countedAt'
       | 'countedBy'
       | 'countedByName'
       | 'alsoCountedBy'
-    >;
+    > & { begunAt: string };
   pending: Discrepancy | undefined;
   /** Without reversals. */
   approved: readonly Discrepancy[];
@@ -52,10 +54,6 @@ const changeUpTo = (movements: readonly DatedChange[], time: string) =>
 
 const totalDelta = (items: readonly { delta: number }[]) =>
   sumQuantities(items.map(item => item.delta));
-
-/** As much of an amount as lies between 0 and a bound of either sign. */
-const upTo = (amount: number, bound: number) =>
-  Math.min(Math.max(amount, Math.min(bound, 0)), Math.max(bound, 0));
 
 /**
  * A3: the approved adjustments that these movements turn out to account for.
@@ -187,15 +185,15 @@ function reverse(
 function reevaluate(
   pending: Discrepancy,
   bookQty: number,
-  shiftAt: (time: string) => number,
+  shiftOf: (count: Finding) => number,
   context: RuleContext,
 ): Discrepancy[] {
   const shift = <Count extends Finding>(count: Count): Count => ({
     ...count,
-    expectedQty: addQuantity(count.expectedQty, shiftAt(count.countedAt)),
-    delta: subtractQuantity(count.delta, shiftAt(count.countedAt)),
+    expectedQty: addQuantity(count.expectedQty, shiftOf(count)),
+    delta: subtractQuantity(count.delta, shiftOf(count)),
   });
-  if (standingCounts(pending).every(count => shiftAt(count.countedAt) === 0)) {
+  if (standingCounts(pending).every(count => shiftOf(count) === 0)) {
     return [];
   }
 
@@ -238,13 +236,25 @@ export function judgeLateMovements(
     reverse(reversal, pkg, unsentIds.has(reversal.original.id), context),
   );
   const bookQty = quantityAfterMovements(pkg.quantity, approved, movements);
-  const shiftAt = (time: string) =>
-    addQuantity(changeUpTo(movements, time), totalDelta(reversals));
+  function shiftOf({ countedAt, delta }: Pick<Finding, 'countedAt' | 'delta'>) {
+    const full = addQuantity(
+      changeUpTo(movements, countedAt),
+      totalDelta(reversals),
+    );
+    if (countedAt !== latest.countedAt || latest.begunAt === countedAt)
+      return full;
+    // C7: what moved between two scans can explain a difference, but never make one.
+    const certain = upTo(full, changeUpTo(movements, latest.begunAt));
+    return addQuantity(
+      certain,
+      upTo(subtractQuantity(full, certain), subtractQuantity(delta, certain)),
+    );
+  }
   if (pending) {
-    return [...reversed, ...reevaluate(pending, bookQty, shiftAt, context)];
+    return [...reversed, ...reevaluate(pending, bookQty, shiftOf, context)];
   }
 
-  const shift = shiftAt(latest.countedAt);
+  const shift = shiftOf({ ...latest, delta: 0 });
   if (shift === 0) return reversed;
   const opened = openDiscrepancy(
     context.newId(),

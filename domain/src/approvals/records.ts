@@ -21,6 +21,8 @@ export const REASON_LABELS: Record<Reason, string> = {
 export const findingSchema = z.object({
   countId: idSchema,
   expectedQty: z.number(),
+  /** What was counted, before C2 carried it forward. */
+  rawQty: z.number(),
   countedQty: z.number(),
   delta: z.number(),
   reason: reasonSchema,
@@ -50,6 +52,7 @@ export const holdSchema = z.enum([
   'counterTotal',
   'secondApprover',
   'conflict',
+  'import',
   'belowZero',
 ]);
 export type Hold = z.infer<typeof holdSchema>;
@@ -86,6 +89,8 @@ export const discrepancyEventSchema = z.object({
   kind: z.enum([
     'reevaluated',
     'countChosen',
+    'importBeforeCount',
+    'importAfterCount',
     'firstApproval',
     'recountRequested',
     'noticeGiven',
@@ -123,6 +128,8 @@ export const discrepancySchema = z.object({
   createdAt: timeSchema,
   /** A2: the package's other undecided counts, and those set aside by a choice. */
   otherCounts: z.array(findingSchema.extend({ setAside: z.boolean() })),
+  /** I2: what imports have changed since the count, until an approver says when that happened. */
+  importedSince: z.number(),
   holds: z.array(holdSchema),
   status: discrepancyStatusSchema,
   decidedBy: z.string().nullable(),

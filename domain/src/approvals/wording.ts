@@ -13,6 +13,7 @@ export const HOLD_LABELS: Record<Hold, string> = {
   counterTotal: 'Past the counter’s 30-day total',
   secondApprover: 'Needs two approvers',
   conflict: 'The counts disagree',
+  import: 'An import may include it',
   belowZero: 'It would take the book below zero',
 };
 
@@ -43,3 +44,6 @@ export function describeDecision(discrepancy: Discrepancy) {
       return 'Reversal for a movement reported late';
   }
 }
+
+export const describeComment = ({ comment, decidedByName }: Discrepancy) =>
+  comment && `${decidedByName}: “${comment}”`;

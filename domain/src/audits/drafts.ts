@@ -117,6 +117,14 @@ export const entryDrafts = {
       (countedFirst ? firstCountedAt : lastCountedAt)(line.parts),
     ),
 
+  /** I2: what imports have changed since had happened by the time of the count. */
+  importsCameFirst: (line: AuditLine) =>
+    confirmAt(
+      line,
+      line.carried.findLast(({ kind }) => kind === 'import')?.occurredAt ??
+        lastCountedAt(line.parts),
+    ),
+
   link: (line: AuditLine, pkg: Package): EntryDraft => ({
     ...about(line, 'link'),
     packageId: pkg.id,

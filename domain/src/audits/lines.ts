@@ -1,6 +1,6 @@
 import { isOutdatedCount } from '../approvals/submittedCount';
 import type { Package } from '../catalog/records';
-import { subtractQuantity, sumQuantities } from '../quantity';
+import { subtractQuantity, sumQuantities, upTo } from '../quantity';
 import { isCount } from './entries';
 import type { AuditLine, CountEntry, LineState, StockChange } from './records';
 import { roomsHolding } from './scope';
@@ -116,6 +116,20 @@ function wrongRoom(pkg: Package, entries: Entries, changes: Changes) {
     : null;
 }
 
+export const importedChange = (carried: Changes) =>
+  sumQuantities(
+    carried.map(({ kind, change }) => (kind === 'import' ? change : 0)),
+  );
+
+/** I2: an export made after the count can hold the very sales that the count found. */
+const importMayExplain = (
+  { carried, countedQty, confirmed }: ShelfCount,
+  pkg: Package,
+) =>
+  !confirmed &&
+  upTo(importedChange(carried), subtractQuantity(countedQty, pkg.quantity)) !==
+    0;
+
 /** `pkg` is undefined once the package has left this location. */
 export function packageLine(
   auditId: string,
@@ -152,6 +166,7 @@ export function packageLine(
   else if (!count) line.state = 'uncounted';
   else if (line.owedRoomIds.length > 0) line.state = 'partial';
   else if (count.question) line.state = count.question;
+  else if (importMayExplain(count, pkg)) line.state = 'unconfirmed';
   else {
     line.missing = found.length === 0;
     line.outdated = isOutdatedCount(count.countedAt, pkg.lastCountedAt);

@@ -10,6 +10,8 @@ export interface ShelfCount {
   countedAt: string;
   carried: StockChange[];
   countedQty: number;
+  /** A person has said which moment the count describes. */
+  confirmed: boolean;
   question: 'conflict' | 'unconfirmed' | 'oversold' | null;
 }
 
@@ -151,5 +153,13 @@ export function countShelf(
   if (parts.some(part => part.disputed)) question = 'conflict';
   else if (movedMeanwhile) question = 'unconfirmed';
   else if (countedQty < 0) question = 'oversold';
-  return { parts, rawQty, countedAt, carried, countedQty, question };
+  return {
+    parts,
+    rawQty,
+    countedAt,
+    carried,
+    countedQty,
+    confirmed: Boolean(asOf),
+    question,
+  };
 }

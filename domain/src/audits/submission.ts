@@ -1,15 +1,16 @@
-import type { Package } from '../catalog/records';
+import { type Package, packageLabel } from '../catalog/records';
 import { indexBy, unique } from '../collections';
 import { SYSTEM } from '../fields';
 import { hasAccess, type Permissions } from '../permissions';
 import { countOf } from '../wording';
 import { othersStillCounting } from './counters';
 import { entryDrafts } from './drafts';
+import { unmatchedLineId } from './entries';
 import { isCounted, isOutstanding, isQuestioned } from './lines';
 import type { Audit, AuditLine } from './records';
 import type { Submission } from './requests';
 import { roomsHolding } from './scope';
-import { latestOf } from './shelfCount';
+import { firstCountedAt, latestOf } from './shelfCount';
 import type { Tally } from './tally';
 
 /**
@@ -21,6 +22,7 @@ export function mayBeMissing(line: AuditLine, tally: Tally) {
   if (!pkg || line.state !== 'uncounted') return false;
   const wasSeen =
     tally.entriesOf(line.id).length > 0 ||
+    tally.entriesOf(unmatchedLineId(pkg.tag)).length > 0 ||
     tally.entriesOf(pkg.productId).some(({ kind }) => kind !== 'recount');
   return !wasSeen && !(tally.audit.roomId && roomsHolding(pkg).length > 1);
 }
@@ -58,7 +60,8 @@ const NAMED_IN_MESSAGE = 3;
 function nameLines(lines: AuditLine[], tally: Tally) {
   const tags = lines
     .slice(0, NAMED_IN_MESSAGE)
-    .map(line => tally.packageOf(line)?.tag);
+    .flatMap(line => tally.packageOf(line) ?? [])
+    .map(packageLabel);
   const more = lines.length - tags.length;
   return tags.join(', ') + (more > 0 ? ` and ${countOf(more, 'other')}` : '');
 }
@@ -103,7 +106,9 @@ export function prepareSubmission(
     owe(
       'choice_owed',
       tally.lines.filter(isOutstanding),
-      'Count, skip or mark as missing',
+      tally.lines.some(line => mayBeMissing(line, tally))
+        ? 'Count, skip or mark as missing'
+        : 'Count by tag, or skip,',
     ) ??
     (unfinished.length > 0
       ? {
@@ -121,6 +126,7 @@ export const describeStillCounting = (counters: { name: string }[]) =>
 /** A counted line as approval needs it. Whoever counted last answers for it. */
 export function submittedCountOf(line: CountedLine, tally: Tally) {
   const latest = latestOf(line.parts);
+  const begunAt = firstCountedAt(line.parts);
   const counter = latest.counters.at(-1);
   const everyone = line.parts.flatMap(part =>
     part.counters.map(({ id }) => id),
@@ -133,6 +139,7 @@ export function submittedCountOf(line: CountedLine, tally: Tally) {
     rawQty: line.rawQty,
     countedQty: line.countedQty,
     countedAt: line.countedAt,
+    begunAt: begunAt < latest.lastAt ? begunAt : line.countedAt,
     countedBy: counter?.id ?? SYSTEM,
     countedByName: counter?.name ?? SYSTEM,
     alsoCountedBy: unique(everyone.filter(id => id !== counter?.id)),

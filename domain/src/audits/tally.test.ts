@@ -2,14 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { formatRetailId, StockIndex } from '../codes';
-import {
-  differenceTotals,
-  entryDrafts,
-  planScan,
-  startedAudit,
-  Tally,
-  toCountEntry,
-} from '.';
+import { entryDrafts, planScan, startedAudit, Tally, toCountEntry } from '.';
 import { aPackage } from './testing';
 
 function vaultAudit(packages) {
@@ -203,21 +196,4 @@ test('C1: lines depend neither on the order that entries arrive in, nor on the p
     },
   );
   fc.assert(property, { seed: 1, numRuns: 300 });
-});
-
-test('totals keep shortages from overages, and grams from units', () => {
-  const totals = differenceTotals([
-    { delta: -2, unitOfMeasure: 'each', unitCost: 7.5 },
-    { delta: -0.1, unitOfMeasure: 'gram', unitCost: 3 },
-    { delta: -0.2, unitOfMeasure: 'gram', unitCost: null },
-    { delta: 1, unitOfMeasure: 'each', unitCost: 4 },
-  ]);
-  expect(totals.short).toEqual({
-    packages: 3,
-    withoutCost: 1,
-    each: -2,
-    gram: -0.3,
-    cost: -15.3,
-  });
-  expect(totals.over).toMatchObject({ packages: 1, each: 1, cost: 4 });
 });

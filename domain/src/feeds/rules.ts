@@ -11,7 +11,7 @@ type Movement = Omit<ReportedMovement, 'id'>;
 
 export interface FedPackage extends Pick<
   Package,
-  'id' | 'status' | 'unitOfMeasure'
+  'id' | 'status' | 'unitOfMeasure' | 'lastCountedAt'
 > {
   checkpointAt: string | null;
 }
@@ -21,6 +21,10 @@ export const signedChangeOf = ({ kind, quantity }: Movement) =>
 
 export const isInFuture = (time: string, now: string) =>
   Date.parse(time) - Date.parse(now) > CLOCK_TOLERANCE_MS;
+
+/** A till's clock can be fast, but nothing happens after it is reported. */
+export const happenedAt = ({ at, receivedAt }: FeedMovement) =>
+  at < receivedAt ? at : receivedAt;
 
 /** Sorts a batch into the new, the repeated, and bad input (as opposed to true events that the book cannot take yet). */
 export function screenMovements<Item extends ReportedMovement>(
@@ -47,7 +51,8 @@ export function screenMovements<Item extends ReportedMovement>(
       if (
         earlier.tag !== tag ||
         earlier.kind !== kind ||
-        earlier.quantity !== quantity
+        earlier.quantity !== quantity ||
+        Math.abs(Date.parse(earlier.at) - Date.parse(at)) > CLOCK_TOLERANCE_MS
       )
         faults.push({
           movement,
@@ -74,9 +79,19 @@ export function screenMovements<Item extends ReportedMovement>(
   };
 }
 
+/** An id for a line that has none, such as "receipt+second:…". Its prefix says what it was made from. */
+export const contentId = (
+  scheme: { hasReceipt: boolean; hasSeconds: boolean },
+  content: unknown[],
+) =>
+  `${scheme.hasReceipt ? 'receipt+' : ''}${scheme.hasSeconds ? 'second' : 'minute'}:${content.join('/')}`;
+
+const idSchemeOf = ({ source, externalId }: FeedMovement) =>
+  /^(receipt\+)?(second|minute):/.exec(externalId)?.[0] ?? source;
+
 /**
- * A sales file and the live feed know one sale under different ids. Of movements
- * alike to the minute, the book takes as many as the source that reports the most.
+ * The live feed and files of each shape know one sale under different ids. Of
+ * movements alike to the minute, the book takes as many as one of them reports.
  */
 export function splitTwins(received: FeedMovement[], recorded: FeedMovement[]) {
   const likenessOf = ({ tag, kind, quantity, at }: Movement) =>
@@ -85,11 +100,12 @@ export function splitTwins(received: FeedMovement[], recorded: FeedMovement[]) {
   const firsts: FeedMovement[] = [];
   const twins: FeedMovement[] = [];
   for (const [likeness, group] of groupBy(received, likenessOf)) {
-    const earlier = alike.get(likeness) ?? [];
-    const own = earlier.filter(
-      ({ source }) => source === group[0].source,
-    ).length;
-    const unmatched = earlier.length - 2 * own;
+    const earlier = groupBy(alike.get(likeness) ?? [], idSchemeOf);
+    const taken = Math.max(
+      0,
+      ...Array.from(earlier.values(), own => own.length),
+    );
+    const unmatched = taken - (earlier.get(idSchemeOf(group[0]))?.length ?? 0);
     group.forEach((movement, index) =>
       index < unmatched
         ? twins.push({ ...movement, status: 'included' })
@@ -108,9 +124,14 @@ export type MovementOutcome =
 export function triageMovement(
   { at, quantity }: Movement,
   target: FedPackage | undefined,
+  sentTo: string | undefined,
 ): MovementOutcome {
   const keep = (reason: string) =>
     ({ status: 'needsAttention', reason }) as const;
+  if (sentTo)
+    return keep(
+      `The package has been transferred to ${sentTo}. If it arrived there with a difference, this may be the cause`,
+    );
   if (!target) return keep('No package at this location has this tag');
   if (isInCheckpoint(at, target.checkpointAt)) return { status: 'included' };
   if (target.status === 'inTransit') return keep('The package is in transit');

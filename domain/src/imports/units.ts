@@ -67,7 +67,7 @@ export const unitConflict = (
   inBook: UnitOfMeasure | undefined,
 ) =>
   inFile && inBook && inFile !== inBook
-    ? `The file has it ${KEPT_BY[inFile]}, and the book ${KEPT_BY[inBook]}`
+    ? `The file has it ${KEPT_BY[inFile]}, and the book ${KEPT_BY[inBook]}. If the book is wrong, change the product’s unit`
     : undefined;
 
 export const toBookUnitCost = (cost: number, unit: RegulatorUnit | undefined) =>

@@ -84,18 +84,28 @@ const hasUnsettledSend = (attempts: readonly PushAttempt[]) =>
     .map(group => latestAttempt(group)?.state)
     .some(state => state === 'sent' || state === 'undetermined');
 
-function trailsLastPush(
-  attempts: readonly PushAttempt[],
-  { holding, now }: Destination,
-) {
+/** The package's last push, if it is recent and the regulator's reads have not shown it yet. */
+function unseenPush(attempts: readonly PushAttempt[], now: string) {
   const last = latestAttempt(
     attempts.filter(attempt => attempt.state === 'pushed'),
   );
-  if (!last?.sentAt || last.regulatorBefore !== holding.quantity) return false;
-  const seenSince =
+  if (!last?.sentAt) return undefined;
+  const wasSeen =
     last.regulatorAfter !== null &&
     last.regulatorAfter !== last.regulatorBefore;
-  return !seenSince && Date.parse(now) - Date.parse(last.sentAt) < READ_LAG_MS;
+  return !wasSeen && Date.parse(now) - Date.parse(last.sentAt) < READ_LAG_MS
+    ? last
+    : undefined;
+}
+
+function trailsPush(unseen: PushAttempt, figures: PushFigures) {
+  const agrees = (regulator: number) =>
+    'send' in planPush({ ...figures, regulator }, { kind: 'checked' });
+  return (
+    unseen.regulatorBefore === figures.regulator ||
+    (!agrees(figures.regulator) &&
+      agrees(addQuantity(figures.regulator, unseen.change ?? 0)))
+  );
 }
 
 function describeStop(
@@ -131,14 +141,15 @@ export function decideAttempt(
     return fail(
       'Another push of this package is undetermined. Settle that one first.',
     );
-  if (trailsLastPush(otherAttempts, destination)) {
+  const figures = figuresOf(standing, holding);
+  const unseen = unseenPush(otherAttempts, now);
+  if (unseen && trailsPush(unseen, figures)) {
     return {
       ...attempt,
       message: 'Waiting for Metrc to show this package’s previous push.',
     };
   }
 
-  const figures = figuresOf(standing, holding);
   const compared = {
     ...attempt,
     book: figures.book,

@@ -60,7 +60,11 @@ function decimalMarkOf(table: Table) {
         seen.add(Number.isNaN(point) ? 'comma' : 'point');
     }
   }
-  if (seen.size === 1) return [...seen][0];
+  // One stray cell must not overrule the separator, and multiply other rows by 1,000.
+  const isContradicted =
+    seen.has(table.separator === ',' ? 'comma' : 'point') &&
+    /[,;]/.test(table.separator ?? '');
+  if (seen.size === 1 && !isContradicted) return [...seen][0];
   const implied = seen.size === 0 && table.separator === ',';
   return table.mapping.decimalMark ?? (implied ? 'point' : undefined);
 }

@@ -100,3 +100,28 @@ test.each([
     { row: 3, message: expect.stringMatching(cause) },
   ]);
 });
+
+test('yes-or-no columns and statuses keep voids and refunds from passing as sales', async () => {
+  const marks = [
+    'No,No,Paid,Yes',
+    'Yes,No,Paid,No',
+    'No,TRUE,Paid,No',
+    'No,No,Refunded,No',
+  ];
+  const { rows, problems } = await read(
+    [
+      'Tag,Quantity,Date,Voided,Is Return,Status,Returning',
+      ...marks.map(mark => `${TAG},1,2026-01-31 10:00,${mark}`),
+    ].join('\n'),
+  );
+  expect([rows, problems].map(list => list.map(({ row }) => row))).toEqual([
+    [2],
+    [3, 4, 5],
+  ]);
+});
+
+test('one decimal comma in a comma-separated file does not make 28.350 into thousands', async () => {
+  await expect(
+    read(sales('28.350,2026-01-31 10:00', '"3,5",2026-01-31 10:00')),
+  ).rejects.toThrow('could be 28.35 or 28350');
+});

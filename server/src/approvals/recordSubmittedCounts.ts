@@ -26,15 +26,19 @@ export interface SubmittedCount
     Partial<CountSource>,
     Pick<
       Finding,
-      'expectedQty' | 'countedQty' | 'countedAt' | 'countedBy' | 'countedByName'
+      | 'expectedQty'
+      | 'rawQty'
+      | 'countedQty'
+      | 'countedAt'
+      | 'countedBy'
+      | 'countedByName'
     >,
     Partial<
       Pick<Finding, 'note' | 'missing' | 'foundInRoomId' | 'alsoCountedBy'>
     > {
   packageId: string;
   roomId: string | null;
-  /** Before C2 carried it forward. */
-  rawQty: number;
+  begunAt?: string;
   reason?: Reason | null;
 }
 
@@ -103,6 +107,7 @@ export async function recordSubmittedCounts(
       countedBy: count.countedBy,
       countedByName: count.countedByName,
       countedAt: count.countedAt,
+      begunAt: count.begunAt ?? count.countedAt,
       outdated,
     })),
   );

@@ -12,6 +12,7 @@ import {
 } from './decisions';
 import { discrepancyRecords, listDiscrepancies } from './discrepancyRecords';
 import { getEvidence, listLikelyCauses } from './evidence';
+import { dateImport } from './importedChanges';
 import { listRuleChanges, previewRules, readRules, updateRules } from './rules';
 
 function recordOf(id: string, outcomes: Outcomes) {
@@ -63,6 +64,9 @@ export const approvalsRoutes = [
   ),
   route(api.chooseCount, async (work, { params: { id }, body }) =>
     recordOf(id, await chooseCount(work, id, body.countId)),
+  ),
+  route(api.dateImport, (work, { params, body }) =>
+    dateImport(work, params.id, body.beforeCount),
   ),
 
   route(api.approveDiscrepancies, async (work, { body }) =>

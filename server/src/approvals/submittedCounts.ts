@@ -25,6 +25,8 @@ export async function readLatestCounts(
       ...columnsOf(
         submittedCounts,
         'auditId',
+        'begunAt',
+        'rawQty',
         'transferId',
         'countedQty',
         'countedBy',

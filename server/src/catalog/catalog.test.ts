@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
 import { test } from '../../test/apiTest';
+import { findDiscrepancies } from '../../test/testRegulator';
 import { newTag } from '../../test/testStore';
 
 const anotherLike = ({ locationId, roomId, productId }) => ({
@@ -55,20 +56,32 @@ test('a tag is used once in any letter case, but a repeated create is harmless',
   });
 });
 
-test('no edit changes a quantity, or the unit that it is in', async ({
-  store,
-}) => {
+test('no edit changes a quantity', async ({ store }) => {
   const item = await store.addPackage();
   await store.manager.request('PATCH', `/packages/${item.id}`, { quantity: 3 });
-  await expect(
-    store.manager.patch(`/products/${item.productId}`, {
-      unitOfMeasure: 'gram',
-    }),
-  ).rejects.toMatchObject({ field: 'unitOfMeasure' });
-  expect(await store.manager.get(`/packages/${item.id}`)).toMatchObject({
-    quantity: 10,
-    unitOfMeasure: 'each',
-  });
+  expect(await store.quantityOf(item)).toBe(10);
+});
+
+test('a unit can be corrected, unless a fraction or a discrepancy depends on it', async ({
+  store,
+}) => {
+  const [guessed, weighed, counted] = await store.addPackages([
+    {},
+    { unitOfMeasure: 'gram', quantity: 3.5 },
+    {},
+  ]);
+  await findDiscrepancies(store, [[counted, 8]]);
+  const change = async ({ productId }, unitOfMeasure) =>
+    (
+      await store.manager.request('PATCH', `/products/${productId}`, {
+        unitOfMeasure,
+      })
+    ).status;
+  expect([
+    await change(guessed, 'gram'),
+    await change(weighed, 'each'),
+    await change(counted, 'gram'),
+  ]).toEqual([200, 400, 400]);
 });
 
 test('a room or location with stock cannot be deactivated, and a deactivated room takes none', async ({
@@ -92,7 +105,7 @@ test('the pages of a list hold every record once', async ({ store }) => {
   const ids = [];
   for (let cursor = ''; cursor !== null;) {
     const page = await store.associate.get(
-      `/packages?limit=2${cursor && `&cursor=${cursor}`}`,
+      `/packages?limit=2&locationId=&cursor=${cursor}`,
     );
     ids.push(...page.items.map(({ id }) => id));
     cursor = page.nextCursor;

@@ -1,15 +1,16 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import {
   type api,
   groupBy,
   type ParsedBodyOf,
   productSchema,
+  type UnitOfMeasure,
 } from '@dispensary/domain';
 
 import { anyOf } from '../db/bulk';
 import { found, recordsOf } from '../db/records';
-import { packages, products } from '../db/schema';
+import { discrepancies, packages, products } from '../db/schema';
 import { invalid } from '../http/errors';
 import { describePackages } from '../ledger/describePackages';
 import type { Work } from '../work';
@@ -60,6 +61,41 @@ export async function resendPackagesOf(work: Work, productIds: string[]) {
     );
 }
 
+/** A wrongly guessed unit can be corrected until something has been decided or reported in it. */
+async function checkUnitChange(
+  { tx }: Work,
+  productId: string,
+  unit: UnitOfMeasure,
+) {
+  const has = async (condition: SQL) =>
+    (await tx.$count(
+      packages,
+      and(eq(packages.productId, productId), condition),
+    )) > 0;
+  if (
+    unit === 'each' &&
+    (await has(
+      sql`(${packages.quantity} % 1 <> 0 or ${packages.regulatorUnit} is not null)`,
+    ))
+  )
+    throw invalid(
+      'unitOfMeasure',
+      'cannot be units while a package holds a weight',
+    );
+  if (
+    await has(
+      inArray(
+        packages.id,
+        tx.select({ id: discrepancies.packageId }).from(discrepancies),
+      ),
+    )
+  )
+    throw invalid(
+      'unitOfMeasure',
+      'cannot change once a package has had a discrepancy',
+    );
+}
+
 export async function updateProduct(
   work: Work,
   id: string,
@@ -67,13 +103,8 @@ export async function updateProduct(
 ) {
   await lockEveryLocation(work);
   const { unitOfMeasure } = await productRecords.get(work, id);
-  const held = await work.tx.$count(packages, eq(packages.productId, id));
-  if (held > 0 && (changes.unitOfMeasure ?? unitOfMeasure) !== unitOfMeasure)
-    throw invalid(
-      'unitOfMeasure',
-      'cannot change once the product has packages',
-    );
-
+  if (changes.unitOfMeasure && changes.unitOfMeasure !== unitOfMeasure)
+    await checkUnitChange(work, id, changes.unitOfMeasure);
   await work.tx
     .update(products)
     .set({ id, ...changes })

@@ -3,7 +3,11 @@ import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
-import { describeIssue, normalizeAddress } from '@dispensary/domain';
+import {
+  describeIssue,
+  normalizeAddress,
+  withoutBlanks,
+} from '@dispensary/domain';
 
 import { type Config, defaultConfig } from '../config';
 import { defaultRegulatorConfig } from '../regulator/config';
@@ -87,9 +91,8 @@ function readTls(cert: string | undefined, key: string | undefined) {
 const toMs = (seconds?: number) => seconds && seconds * 1000;
 
 export function readConfig({ demo = false, logLevel = 'warn' } = {}) {
-  const given = Object.entries(process.env).filter(([, value]) => value);
   const { data: settings, error } = settingsSchema.safeParse(
-    Object.fromEntries(given),
+    withoutBlanks(process.env),
   );
   if (error) throw new Error(error.issues.map(describeIssue).join('\n'));
 

@@ -176,7 +176,8 @@ describe('a sales file', () => {
           { row: 5 },
           {
             row: 6,
-            message: 'The file has it by weight, and the book by the unit',
+            message:
+              'The file has it by weight, and the book by the unit. If the book is wrong, change the product’s unit',
           },
         ],
       },

@@ -4,6 +4,7 @@ import {
   type FedPackage,
   type FeedMovement,
   feedMovementSchema,
+  happenedAt,
   indexBy,
   indexById,
   inOrderOfTime,
@@ -14,10 +15,12 @@ import {
   unique,
 } from '@dispensary/domain';
 
+import { dateIncludedSales } from '../approvals/importedChanges';
 import { postMovements } from '../approvals/lateMovements';
 import { anyOf, readMany } from '../db/bulk';
 import { recordsOf } from '../db/records';
-import { movements, packages, products } from '../db/schema';
+import { locations, movements, packages, products } from '../db/schema';
+import { everHeldAt } from '../ledger/readPackages';
 import type { Work } from '../work';
 
 export const movementRecords = recordsOf(
@@ -33,13 +36,14 @@ export async function readPackagesByTag(
   locationId: string,
   named: { tag: string }[],
 ): Promise<PackagesByTag> {
-  const { id, tag, status, checkpointAt } = packages;
+  const { id, tag, status, checkpointAt, lastCountedAt } = packages;
   const query = tx
     .select({
       id,
       tag,
       status,
       checkpointAt,
+      lastCountedAt,
       unitOfMeasure: products.unitOfMeasure,
     })
     .from(packages)
@@ -53,6 +57,31 @@ export async function readPackagesByTag(
   return indexBy(await readMany(tx, query), item => item.tag);
 }
 
+/** By tag, where the packages that were transferred from this location are now. */
+async function readDestinations(
+  { tx }: Work,
+  locationId: string,
+  named: { tag: string }[],
+) {
+  const rows =
+    named.length === 0
+      ? []
+      : await tx
+          .select({ tag: packages.tag, name: locations.name })
+          .from(packages)
+          .innerJoin(locations, eq(locations.id, packages.locationId))
+          .where(
+            everHeldAt(
+              locationId,
+              anyOf(
+                packages.tag,
+                named.map(({ tag }) => tag),
+              ),
+            ),
+          );
+  return new Map(rows.map(({ tag, name }) => [tag, name]));
+}
+
 /** L4: posts the movements that the book can take, and gives each one its status. The caller stores them. */
 export async function settleMovements(
   work: Work,
@@ -60,23 +89,46 @@ export async function settleMovements(
   unsettled: FeedMovement[],
   targets: PackagesByTag,
 ): Promise<FeedMovement[]> {
-  const triaged = inOrderOfTime(unsettled).map(movement => ({
-    movement,
-    outcome: triageMovement(movement, targets.get(movement.tag)),
-  }));
+  const sentTo = await readDestinations(
+    work,
+    locationId,
+    unsettled.filter(({ tag }) => !targets.has(tag)),
+  );
+  const triaged = inOrderOfTime(unsettled).map(movement => {
+    const { id, kind, tag } = movement;
+    const target = targets.get(tag);
+    const at = happenedAt(movement);
+    return {
+      movement,
+      outcome: triageMovement({ ...movement, at }, target, sentTo.get(tag)),
+      incoming: target
+        ? [
+            {
+              id,
+              packageId: target.id,
+              kind,
+              change: signedChangeOf(movement),
+              at,
+            },
+          ]
+        : [],
+      isSaleBeforeCount: kind === 'sale' && at <= (target?.lastCountedAt ?? ''),
+    };
+  });
+  await dateIncludedSales(
+    work,
+    locationId,
+    triaged.flatMap(item =>
+      item.outcome.status === 'included' && item.isSaleBeforeCount
+        ? item.incoming
+        : [],
+    ),
+  );
   const { refused } = await postMovements(
     work,
     locationId,
-    triaged.flatMap(({ movement, outcome }) =>
-      outcome.status === 'applied'
-        ? {
-            id: movement.id,
-            packageId: outcome.target.id,
-            kind: movement.kind,
-            change: signedChangeOf(movement),
-            at: movement.at,
-          }
-        : [],
+    triaged.flatMap(item =>
+      item.outcome.status === 'applied' ? item.incoming : [],
     ),
   );
   const refusals = indexById(refused);

@@ -1,7 +1,12 @@
 import express, { type Request } from 'express';
 import { z } from 'zod';
 
-import { describeIssue, type Endpoint, idSchema } from '@dispensary/domain';
+import {
+  describeIssue,
+  type Endpoint,
+  idSchema,
+  withoutBlanks,
+} from '@dispensary/domain';
 
 import { requireAccess } from '../auth/actor';
 import { authenticate } from '../auth/sessions';
@@ -58,7 +63,7 @@ export function apiRouter(services: Services, routes: Route[]) {
       await limits.countRequest(actor, request);
       const params = paramsSchema.safeParse({ ...request.params }).data;
       if (!params) throw notFound('Record');
-      const query = parse(endpoint.query, request.query);
+      const query = parse(endpoint.query, withoutBlanks(request.query));
       const sent = await readBody(endpoint, request, response);
       const body = endpoint.body === 'file' ? sent : parse(endpoint.body, sent);
       const call = { services, actor, request, params, query, body };

@@ -7,14 +7,14 @@ import {
   type ImportPreview,
 } from '@dispensary/domain';
 
-import { postMovements } from '../approvals/lateMovements';
+import { postImported } from '../approvals/importedChanges';
 import { requireAccess } from '../auth/actor';
 import { lockEveryLocation, resendPackagesOf } from '../catalog/products';
 import { roomRecords } from '../catalog/rooms';
 import { anyOf, insertMany, updateMany } from '../db/bulk';
 import { imports, packages, products, rooms } from '../db/schema';
 import { readKept, retryKept } from '../feeds/keptMovements';
-import { conflict, refuseProblems } from '../http/errors';
+import { conflict } from '../http/errors';
 import { describePackages } from '../ledger/describePackages';
 import { openPackages } from '../ledger/postEntries';
 import type { Work } from '../work';
@@ -64,7 +64,7 @@ async function acceptDifferences(
   preview: ImportPreview,
   { differences }: ImportPlan,
 ) {
-  const { refused } = await postMovements(
+  await postImported(
     work,
     preview.locationId,
     differences.map(({ tag, packageId, change }) => ({
@@ -76,11 +76,6 @@ async function acceptDifferences(
       causeId: preview.id,
       note: preview.filename,
     })),
-  );
-  refuseProblems(
-    'bad_balance',
-    'Nothing was imported',
-    refused.map(({ id }) => `${id} would go below zero`),
   );
 }
 

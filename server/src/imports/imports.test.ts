@@ -86,7 +86,7 @@ describe('I1', () => {
     ).toEqual([
       '3: Quantity -1 cannot be negative',
       '4: The package is at another location. Transfer it here first',
-      '5: The file has it by the unit, and the book by weight',
+      '5: The file has it by the unit, and the book by weight. If the book is wrong, change the product’s unit',
     ]);
     await expect(desk.apply(preview)).rejects.toMatchObject({
       status: 409,

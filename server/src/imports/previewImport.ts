@@ -12,6 +12,7 @@ import {
 } from '@dispensary/domain';
 
 import type { Actor } from '../auth/actor';
+import { columnsOf } from '../db/bulk';
 import { imports } from '../db/schema';
 import { invalid } from '../http/errors';
 import type { Services } from '../services';
@@ -26,34 +27,39 @@ const PREVIEW_KEPT_HOURS = 24;
 interface Upload {
   preview: Omit<ImportPreview, 'summary'>;
   fingerprint: string;
+  /** Nobody has seen or stated the export's time yet. */
+  isGuess?: boolean;
 }
 
 async function settleChoices(
   work: Work,
-  { preview, fingerprint }: Upload,
+  { preview, fingerprint, isGuess }: Upload,
   choices: ImportChoices,
 ) {
   const stated = choices.exportedAt ?? preview.exportedAt;
   if (isInFuture(stated, work.now))
     throw invalid('exportedAt', 'cannot be in the future');
-  const [earlier] = await work.tx
-    .select({ exportedAt: imports.exportedAt, sourceHas: imports.sourceHas })
+  const applied = await work.tx
+    .select(columnsOf(imports, 'exportedAt', 'sourceHas', 'fingerprint'))
     .from(imports)
     .where(
       and(
         eq(imports.locationId, preview.locationId),
-        eq(imports.fingerprint, fingerprint),
         eq(imports.status, 'applied'),
       ),
     )
-    .orderBy(desc(imports.appliedAt))
-    .limit(1);
+    .orderBy(desc(imports.appliedAt));
+  const earlier = applied.find(item => item.fingerprint === fingerprint);
+  const repeated = earlier !== undefined && earlier === applied[0];
+  // I1: under a new time, a file imported before would undo the sales made since.
+  // Only a person can say that the stock has come back to the figures of an older one.
+  const exportedAt =
+    earlier && (repeated || isGuess) ? earlier.exportedAt : stated;
   return {
-    // I1: under a new time, a file imported before would undo the sales made since.
-    exportedAt: earlier?.exportedAt ?? (stated < work.now ? stated : work.now),
+    exportedAt: exportedAt < work.now ? exportedAt : work.now,
     sourceHas:
       choices.sourceHas ?? preview.sourceHas ?? earlier?.sourceHas ?? null,
-    repeated: earlier !== undefined,
+    repeated,
   };
 }
 
@@ -130,7 +136,12 @@ export async function uploadImport(
   const { preview } = await transact(
     services,
     actor,
-    work => planUpload(work, { preview: unplanned, fingerprint }, file),
+    work =>
+      planUpload(
+        work,
+        { preview: unplanned, fingerprint, isGuess: true },
+        file,
+      ),
     { readOnly: true },
   );
   await transact(services, actor, async ({ tx, now }) => {

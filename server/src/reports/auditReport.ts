@@ -4,12 +4,10 @@ import {
   type Audit,
   AUDIT_STATUS_LABELS,
   auditTitle,
-  formatDelta,
   formatProgress,
   formatQuantity,
   isPartialAudit,
   type ListedLine,
-  sumQuantities,
   unique,
 } from '@dispensary/domain';
 
@@ -20,6 +18,7 @@ import { conflict } from '../http/errors';
 import type { Work } from '../work';
 import {
   byProduct,
+  carryRemark,
   describeNetChange,
   discrepancyColumns,
   packageColumns,
@@ -37,14 +36,12 @@ const countersOf = (lines: ListedLine[]) =>
 
 function remarksOn(line: ListedLine) {
   const unit = line.unitOfMeasure ?? 'each';
-  const moved = sumQuantities(line.carried.map(({ change }) => change));
   return sentences(
     line.missing && 'Marked missing',
     line.bySku && 'Verified by SKU',
     line.outdated && 'Outdated by a later count',
     line.editedAfterFinish && 'Edited after the blind count',
-    moved !== 0 &&
-      `${formatQuantity(line.rawQty ?? 0, unit)} counted, then ${formatDelta(moved, unit)} moved`,
+    carryRemark(line),
     ...line.parts.map(
       ({ gross, tare }) =>
         gross !== null &&

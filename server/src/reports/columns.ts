@@ -10,6 +10,7 @@ import {
   isPushOwed,
   REASON_LABELS,
   regulatorName,
+  subtractQuantity,
   type Totals,
   totalsOf,
   type UnitOfMeasure,
@@ -44,6 +45,21 @@ export const byProduct = (a: Named, b: Named) =>
 
 export const sentences = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join('. ');
+
+/** C2: says what was really counted, where the count has been carried forward. */
+export function carryRemark({
+  rawQty,
+  countedQty,
+  unitOfMeasure,
+}: Pick<Named, 'unitOfMeasure'> &
+  Record<'rawQty' | 'countedQty', number | null>) {
+  const unit = unitOfMeasure ?? 'each';
+  const moved = subtractQuantity(countedQty ?? 0, rawQty ?? 0);
+  return (
+    moved !== 0 &&
+    `${formatQuantity(rawQty ?? 0, unit)} counted, then ${formatDelta(moved, unit)} moved`
+  );
+}
 
 function pushResult(item: Discrepancy, { time }: Letterhead) {
   const regulator = regulatorName(item.pushedToStandIn);
@@ -83,7 +99,12 @@ export const discrepancyColumns = (
   {
     header: 'Reason',
     width: 18,
-    cell: item => sentences(REASON_LABELS[item.reason], item.note),
+    cell: item =>
+      sentences(
+        REASON_LABELS[item.reason],
+        item.note,
+        !item.reversesId && carryRemark(item),
+      ),
   },
   {
     header: 'Counted by',

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 
 import { size, space, tint, type Tone, useColors } from '@/theme';
@@ -38,6 +38,8 @@ export interface RowProps extends Partial<RowIconProps> {
   accessibilityLabel?: string;
 }
 
+const SMALL_PHONE_WIDTH = 360;
+
 const kindTones = { action: 'accent', destructive: 'danger' } as const;
 
 function RowContent({
@@ -59,6 +61,8 @@ function RowContent({
   chevron = true,
 }: RowProps) {
   const tone = dimmed ? 'secondary' : kind && kindTones[kind];
+  const sideBadge =
+    Dimensions.get('window').width < SMALL_PHONE_WIDTH ? undefined : badge;
   return (
     <>
       {icon && (
@@ -80,8 +84,9 @@ function RowContent({
             {code}
           </Text>
         )}
+        {badge && !sideBadge && <Badge {...badge} />}
       </View>
-      {!!(value || valueDetail || badge) && (
+      {!!(value || valueDetail || sideBadge) && (
         <View style={styles.values}>
           {!!value && (
             <Text tone={valueTone} align="right">
@@ -93,9 +98,9 @@ function RowContent({
               {valueDetail}
             </Text>
           )}
-          {badge && (
+          {sideBadge && (
             <View style={styles.badge}>
-              <Badge {...badge} />
+              <Badge {...sideBadge} />
             </View>
           )}
         </View>

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   face: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 2,
     borderRadius: radius.control,
   },
 });

@@ -23,17 +23,23 @@ declare module '@/navigation/types' {
 export const screens: Screens = {
   FirstRun: { component: FirstRunScreen, path: 'setup', stage: 'signedOut' },
   RedeemCode: { component: RedeemCodeScreen, path: 'code', stage: 'signedOut' },
-  Admin: { component: AdminScreen, path: 'admin' },
-  Users: { component: UsersScreen, path: 'admin/users' },
-  AccessChanges: { component: AccessChangesScreen, path: 'admin/access' },
+  Admin: { component: AdminScreen, path: 'admin', access: 'admin' },
+  Users: { component: UsersScreen, path: 'admin/users', access: 'admin' },
+  AccessChanges: {
+    component: AccessChangesScreen,
+    path: 'admin/access',
+    access: 'admin',
+  },
   UserForm: {
     component: UserFormScreen,
     path: 'admin/user/:userId?',
+    access: 'admin',
     presentation: 'modal',
   },
   Organization: {
     component: OrganizationScreen,
     path: 'admin/organization',
+    access: 'admin',
     presentation: 'modal',
   },
 };

@@ -66,6 +66,11 @@ export const FILTERS: { value: string; label: string; holds: Test }[] = [
   { value: 'losses', label: 'Losses', holds: ({ delta }) => delta < 0 },
   { value: 'gains', label: 'Gains', holds: ({ delta }) => delta > 0 },
   { value: 'conflicts', label: 'Counts disagree', holds: hasConflict },
+  {
+    value: 'rejected',
+    label: 'Rejected',
+    holds: ({ status }) => status === 'rejected',
+  },
   ...reasonSchema.options.map(reason => ({
     value: reason,
     label: REASON_LABELS[reason],

@@ -14,7 +14,11 @@ declare module '@/navigation/types' {
 }
 
 export const screens: Screens = {
-  Approvals: { component: ApprovalsScreen, path: 'approvals' },
+  Approvals: {
+    component: ApprovalsScreen,
+    path: 'approvals',
+    access: 'approver',
+  },
   Discrepancy: {
     component: DiscrepancyScreen,
     path: 'discrepancies/:discrepancyId',
@@ -22,5 +26,6 @@ export const screens: Screens = {
   ApprovalRules: {
     component: ApprovalRulesScreen,
     path: 'admin/approval-rules',
+    access: 'admin',
   },
 };

@@ -20,7 +20,7 @@ import {
 import type { RowProps } from '@/components';
 import { formatDateTime } from '@/format';
 
-import { formatFinding, joinDetails } from './describe';
+import { joinDetails } from './describe';
 
 export interface Moment extends Pick<
   RowProps,
@@ -37,6 +37,14 @@ const EVENTS: Record<
 > = {
   reevaluated: { label: 'Evaluated again', icon: 'retry' },
   countChosen: { label: 'Count chosen', icon: 'check' },
+  importBeforeCount: {
+    label: 'Imported change dated before the count',
+    icon: 'import',
+  },
+  importAfterCount: {
+    label: 'Imported change dated after the count',
+    icon: 'import',
+  },
   firstApproval: { label: 'First of two approvals', icon: 'approval' },
   recountRequested: { label: 'Recount requested', icon: 'audit' },
   noticeGiven: { label: 'Notice given', icon: 'notification' },
@@ -54,13 +62,13 @@ function countMoments(discrepancy: Discrepancy): Moment[] {
     (count): Moment => ({
       at: count.countedAt,
       icon: 'scan',
-      label: `${count.missing ? 'Marked missing' : 'Counted'} by ${count.countedByName}`,
+      label: `${count.missing ? 'Marked missing' : `Counted ${formatQuantity(count.rawQty, unitOfMeasure)}`} by ${count.countedByName}`,
       detail: joinDetails(
         count.delta !== 0 && REASON_LABELS[count.reason],
         count.note,
         count.setAside && 'Set aside',
       ),
-      value: formatFinding(count, unitOfMeasure),
+      value: formatDelta(count.delta, unitOfMeasure),
     }),
   );
   if (holds.length === 0) return counts;

@@ -30,30 +30,51 @@ export const screens: Screens = {
   Onboarding: {
     component: OnboardingScreen,
     path: 'welcome',
+    access: 'admin',
     stage: 'signedIn',
   },
-  Locations: { component: LocationsScreen, path: 'admin/locations' },
-  ManageRooms: { component: ManageRoomsScreen, path: 'admin/rooms' },
-  Products: { component: ProductsScreen, path: 'admin/products' },
-  ManagePackages: { component: ManagePackagesScreen, path: 'admin/packages' },
+  Locations: {
+    component: LocationsScreen,
+    path: 'admin/locations',
+    access: 'admin',
+  },
+  ManageRooms: {
+    component: ManageRoomsScreen,
+    path: 'admin/rooms',
+    access: 'admin',
+  },
+  Products: {
+    component: ProductsScreen,
+    path: 'admin/products',
+    access: 'manager',
+  },
+  ManagePackages: {
+    component: ManagePackagesScreen,
+    path: 'admin/packages',
+    access: 'manager',
+  },
   LocationForm: {
     component: LocationFormScreen,
     path: 'admin/location/:locationId?',
+    access: 'admin',
     ...modal,
   },
   RoomForm: {
     component: RoomFormScreen,
     path: 'admin/room/:roomId?',
+    access: 'admin',
     ...modal,
   },
   ProductForm: {
     component: ProductFormScreen,
     path: 'admin/product/:productId?',
+    access: 'manager',
     ...modal,
   },
   PackageForm: {
     component: PackageFormScreen,
     path: 'admin/package/:packageId?',
+    access: 'manager',
     ...modal,
   },
 };

@@ -15,15 +15,25 @@ declare module '@/navigation/types' {
 }
 
 export const screens: Screens = {
-  PointOfSale: { component: PointOfSaleScreen, path: 'point-of-sale' },
+  PointOfSale: {
+    component: PointOfSaleScreen,
+    path: 'point-of-sale',
+    access: 'manager',
+  },
   NeedsAttention: {
     component: NeedsAttentionScreen,
     path: 'point-of-sale/needs-attention',
+    access: 'manager',
   },
-  FeedKeys: { component: FeedKeysScreen, path: 'point-of-sale/keys' },
+  FeedKeys: {
+    component: FeedKeysScreen,
+    path: 'point-of-sale/keys',
+    access: 'manager',
+  },
   NewFeedKey: {
     component: NewFeedKeyScreen,
     path: 'point-of-sale/keys/new',
+    access: 'manager',
     presentation: 'modal',
   },
 };

@@ -13,7 +13,15 @@ declare module '@/navigation/types' {
 }
 
 export const screens: Screens = {
-  Import: { component: ImportScreen, path: 'import' },
-  ImportResult: { component: ImportResultScreen, path: 'imports/:importId' },
-  SalesFile: { component: SalesFileScreen, path: 'point-of-sale/sales-file' },
+  Import: { component: ImportScreen, path: 'import', access: 'manager' },
+  ImportResult: {
+    component: ImportResultScreen,
+    path: 'imports/:importId',
+    access: 'manager',
+  },
+  SalesFile: {
+    component: SalesFileScreen,
+    path: 'point-of-sale/sales-file',
+    access: 'manager',
+  },
 };

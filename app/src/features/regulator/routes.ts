@@ -20,15 +20,18 @@ export const screens: Screens = {
   RegulatorSettings: {
     component: RegulatorSettingsScreen,
     path: 'admin/metrc',
+    access: 'admin',
   },
   RegulatorConnection: {
     component: RegulatorConnectionScreen,
     path: 'admin/metrc/connection',
+    access: 'admin',
     presentation: 'modal',
   },
   RegulatorReasons: {
     component: RegulatorReasonsScreen,
     path: 'admin/metrc/reasons/:locationId',
+    access: 'admin',
     presentation: 'modal',
   },
   OwnRegulatorKey: {

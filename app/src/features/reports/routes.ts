@@ -17,8 +17,16 @@ declare module '@/navigation/types' {
 }
 
 export const screens: Screens = {
-  Records: { component: RecordsScreen, path: 'records' },
-  Insights: { component: InsightsScreen, path: 'insights' },
-  Losses: { component: LossesScreen, path: 'insights/losses' },
-  Accuracy: { component: AccuracyScreen, path: 'insights/accuracy' },
+  Records: { component: RecordsScreen, path: 'records', access: 'manager' },
+  Insights: { component: InsightsScreen, path: 'insights', access: 'manager' },
+  Losses: {
+    component: LossesScreen,
+    path: 'insights/losses',
+    access: 'manager',
+  },
+  Accuracy: {
+    component: AccuracyScreen,
+    path: 'insights/accuracy',
+    access: 'manager',
+  },
 };

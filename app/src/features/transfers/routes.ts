@@ -21,6 +21,7 @@ export const screens: Screens = {
   NewTransfer: {
     component: NewTransferScreen,
     path: 'transfers/new',
+    access: 'manager',
     presentation: 'fullScreen',
   },
   Transfer: { component: TransferScreen, path: 'transfers/:transferId' },
@@ -32,6 +33,7 @@ export const screens: Screens = {
   RealTag: {
     component: RealTagScreen,
     path: 'stock/:packageId/tag',
+    access: 'manager',
     presentation: 'modal',
   },
 };

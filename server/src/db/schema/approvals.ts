@@ -24,6 +24,7 @@ const countColumns = () => ({
   packageId: uuid().notNull(),
   roomId: uuid(),
   expectedQty: quantity().notNull(),
+  rawQty: quantity().notNull(),
   countedQty: quantity().notNull(),
   countedBy: text().notNull(),
   countedByName: text().notNull(),
@@ -36,7 +37,8 @@ export const submittedCounts = pgTable(
   {
     id: uuid().notNull(),
     ...countColumns(),
-    rawQty: quantity().notNull(),
+    /** Earlier than `countedAt` when the count is made of several entries. */
+    begunAt: time().notNull(),
     /** A2: a later count had been submitted already. */
     outdated: boolean().notNull().default(false),
     /** A2: a person turned it down. */
@@ -69,6 +71,7 @@ export const discrepancies = pgTable(
     unitCost: unitCost(),
     createdAt: time().notNull(),
     otherCounts: jsonb().$type<Discrepancy['otherCounts']>().notNull(),
+    importedSince: quantity().notNull(),
     holds: text().array().$type<Discrepancy['holds']>().notNull(),
     status: text().$type<Discrepancy['status']>().notNull(),
     decidedBy: text(),

@@ -1,25 +1,10 @@
-import { hasAccess } from '@dispensary/domain';
-
 import { Group, Row, Screen } from '@/components';
-import { useLocation, useOrganization, useUser } from '@/data';
+import { useLocation, useOrganization } from '@/data';
 import { navigate } from '@/navigation';
 
 export function AdminScreen() {
   const organization = useOrganization();
   const location = useLocation();
-  if (!hasAccess(useUser(), 'admin')) {
-    return (
-      <Screen title="Admin">
-        <Group
-          empty={{
-            icon: 'admin',
-            title: 'Only an admin can open this',
-            action: { label: 'Go to Home', onPress: () => navigate('Home') },
-          }}
-        />
-      </Screen>
-    );
-  }
   return (
     <Screen title="Admin">
       <Group caption={organization.name}>

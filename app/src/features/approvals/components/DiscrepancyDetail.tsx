@@ -4,6 +4,8 @@ import {
   type Discrepancy,
   hasConflict,
   hasOpenNotice,
+  importOverlap,
+  isInDoubt,
 } from '@dispensary/domain';
 
 import { Group, Row } from '@/components';
@@ -19,6 +21,7 @@ import type { Decider } from '../hooks/useDecider';
 import { timelineOf } from '../timeline';
 import { CountChoice } from './CountChoice';
 import { DecisionButtons } from './DecisionButtons';
+import { ImportChoice } from './ImportChoice';
 import { NoticeBanner } from './NoticeBanner';
 import { Quantities } from './Quantities';
 
@@ -28,7 +31,7 @@ function decisionsFor(
 ): Decision[] {
   const { status, rule } = discrepancy;
   const recount: Decision[] = isRecounting ? [] : ['recount'];
-  if (hasConflict(discrepancy)) return ['reject', ...recount];
+  if (isInDoubt(discrepancy)) return ['reject', ...recount];
   if (status === 'pending')
     return ['approve', 'reject', 'approveAndPush', ...recount];
   return status === 'rejected' && rule === 'person' ? recount : [];
@@ -88,6 +91,9 @@ export function DiscrepancyDetail({
       </Group>
       {isApprover && hasConflict(discrepancy) && (
         <CountChoice discrepancy={discrepancy} />
+      )}
+      {isApprover && importOverlap(discrepancy) !== 0 && (
+        <ImportChoice discrepancy={discrepancy} />
       )}
       {pkg && <Quantities discrepancy={discrepancy} pkg={pkg} />}
       {status === 'approved' && <PushBlock discrepancy={discrepancy} />}

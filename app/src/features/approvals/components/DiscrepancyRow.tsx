@@ -2,6 +2,7 @@ import {
   describeDecision,
   type Discrepancy,
   hasConflict,
+  isInDoubt,
   REASON_LABELS,
 } from '@dispensary/domain';
 
@@ -32,15 +33,18 @@ export function DiscrepancyRow({
 }: DiscrepancyRowProps) {
   const { status, pushStatus, pushError, productName } = discrepancy;
   const isPending = status === 'pending';
+  const question = hasConflict(discrepancy)
+    ? 'Choose a count'
+    : 'Compare with the import';
   const buttons =
     decider &&
     pushStatus !== 'queued' &&
-    (hasConflict(discrepancy) ? (
+    (isInDoubt(discrepancy) ? (
       <Button
         size="small"
         kind="secondary"
-        label="Choose a count"
-        accessibilityLabel={`Choose a count: ${productName}`}
+        label={question}
+        accessibilityLabel={`${question}: ${productName}`}
         onPress={row.onPress}
       />
     ) : (

@@ -3,7 +3,7 @@ import {
   api,
   type Discrepancy,
   formatQuantity,
-  hasConflict,
+  isInDoubt,
   type Package,
   regulatorName,
 } from '@dispensary/domain';
@@ -24,7 +24,7 @@ function shelfQuantity(
       ? undefined
       : pkg.quantity;
   const carried = addQuantity(pkg.quantity, pending.delta);
-  return hasConflict(pending) || carried < 0 ? undefined : carried;
+  return isInDoubt(pending) || carried < 0 ? undefined : carried;
 }
 
 export function Quantities({

@@ -17,6 +17,7 @@ import { DECISIONS } from '../decisions';
 import { differenceRow } from '../describe';
 import type { Review } from '../hooks/useDecider';
 import { type RowResult, useSendDecision } from '../hooks/useSendDecision';
+import { Cautions } from './Cautions';
 import { ResultsModal } from './ResultsModal';
 import { Totals } from './Totals';
 
@@ -85,7 +86,10 @@ export function ReviewModal({
     );
   return (
     <FormModal
-      title={countOf(rows.length, 'discrepancy', 'discrepancies')}
+      title={
+        only?.productName ??
+        countOf(rows.length, 'discrepancy', 'discrepancies')
+      }
       submitLabel={label}
       submitDisabled={!!offlineReason}
       schema={decision === 'reject' ? rejectionSchema : withoutComment}
@@ -96,6 +100,7 @@ export function ReviewModal({
       <Group footer={offlineReason ?? effect}>
         {only ? <Row {...differenceRow(only)} /> : <Totals rows={rows} />}
       </Group>
+      {decision.startsWith('approve') && <Cautions rows={rows} />}
       {decision === 'reject' && (
         <Group>
           <TextField name="comment" label="Comment" multiline autoFocus />

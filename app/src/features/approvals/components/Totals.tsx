@@ -27,7 +27,9 @@ export const Totals = memo(function Totals({
 }: {
   rows: readonly Discrepancy[];
 }) {
-  const { short, over } = differenceTotals(rows);
+  const { short, over } = differenceTotals(
+    rows.filter(({ status }) => status !== 'rejected'),
+  );
   const figures = [figureOf(short, 'loss', 'losses'), figureOf(over, 'gain')];
   return <Figures variant="headline" figures={figures} />;
 });

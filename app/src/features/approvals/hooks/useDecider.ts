@@ -21,6 +21,7 @@ export function useDecider() {
   const send = useSendDecision();
   const { offlineReason } = useConnection();
   const pushRequired = useApiQuery(api.getApprovalRules).data?.pushRequired;
+  const hasNoRegulator = useApiQuery(api.getRegulator).data?.address === null;
   const [running, setRunning] = useState<{ id: string; decision: Decision }>();
   const [refusal, setRefusal] = useState<{ id: string; message: string }>();
   const [review, setReview] = useState<Review>();
@@ -36,7 +37,14 @@ export function useDecider() {
     const answer = await send(decision, [row]);
     const result = answer.data?.results[0];
     const error = answer.error ?? result?.error;
-    if (!error) {
+    const isPushed =
+      decision === 'push' ||
+      (decision === 'approveAndPush' && result?.status === 'approved');
+    if (!error && isPushed && hasNoRegulator) {
+      toast('Approved, but not pushed: Metrc is not connected', {
+        tone: 'warning',
+      });
+    } else if (!error) {
       const done = awaitsSecondApprover(decision, result)
         ? 'Waiting for a second approver'
         : DECISIONS[decision].done;

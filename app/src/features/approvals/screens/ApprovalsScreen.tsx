@@ -4,7 +4,6 @@ import { api, type Discrepancy } from '@dispensary/domain';
 
 import {
   type Action,
-  EmptyState,
   FilterChips,
   Group,
   GroupedList,
@@ -12,7 +11,7 @@ import {
   Segmented,
   showActionSheet,
 } from '@/components';
-import { useApiQuery, useCopyState, useLocation, useUser } from '@/data';
+import { useApiQuery, useCopyState, useLocation } from '@/data';
 import { QueryState } from '@/features/sync';
 import { useSelection } from '@/hooks/useSelection';
 import { navigate, type RouteParams } from '@/navigation';
@@ -27,9 +26,10 @@ import { useApprovalsList } from '../hooks/useApprovalsList';
 import { useDecider } from '../hooks/useDecider';
 import { useOpenRow } from '../hooks/useOpenRow';
 import { useSourceTitle } from '../hooks/useSourceTitle';
-import { LIST_NAMES, type ListName, LISTS, SORTS } from '../lists';
+import { LIST_NAMES, LISTS, SORTS } from '../lists';
 
-function Approvals({ firstList }: { firstList: ListName }) {
+export function ApprovalsScreen(params: NonNullable<RouteParams['Approvals']>) {
+  const firstList = LIST_NAMES.find(name => name === params.list) ?? 'pending';
   const [listName, setListName] = useState(firstList);
   const {
     lists,
@@ -197,25 +197,6 @@ function Approvals({ firstList }: { firstList: ListName }) {
           }}
         />
       )}
-    </Screen>
-  );
-}
-
-export function ApprovalsScreen({
-  list,
-}: NonNullable<RouteParams['Approvals']>) {
-  return useUser().canApproveDiscrepancies ? (
-    <Approvals
-      firstList={LIST_NAMES.find(name => name === list) ?? 'pending'}
-    />
-  ) : (
-    <Screen title="Approvals">
-      <EmptyState
-        icon="password"
-        title="For approvers only"
-        message="An admin can give you the permission to approve discrepancies."
-        action={{ label: 'Go to Home', onPress: () => navigate('Home') }}
-      />
     </Screen>
   );
 }

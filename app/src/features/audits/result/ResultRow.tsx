@@ -1,4 +1,6 @@
 import {
+  describeCarry,
+  describeComment,
   type Discrepancy,
   formatDelta,
   formatQuantity,
@@ -41,10 +43,12 @@ export function ResultRow({
     <Row
       label={line.productName ?? 'Unknown code'}
       detail={joinDetails(
-        !!line.delta && describeFigures(line, unit),
+        !!line.delta &&
+          (describeCarry(line, unit) ?? describeFigures(line, unit)),
         discrepancy && REASON_LABELS[discrepancy.reason],
         counterNames(line.parts),
         discrepancy && lineBadge(line)?.label,
+        discrepancy && describeComment(discrepancy),
       )}
       code={line.tag ?? line.scannedCode}
       value={line.delta ? formatDelta(line.delta, unit) : counted}

@@ -1,7 +1,9 @@
 import {
   describeCarry,
   entryDrafts,
+  formatDelta,
   formatQuantity,
+  importedChange,
   sumQuantities,
 } from '@dispensary/domain';
 
@@ -44,7 +46,27 @@ function conflictProps({ line, review }: LineProps) {
   };
 }
 
+function importedProps({ line, review }: LineProps) {
+  const { unit } = identityOf({ line, review });
+  return {
+    explanation: `Counted ${formatQuantity(line.rawQty ?? 0, unit)}, and then an import changed the book by ${formatDelta(importedChange(line.carried), unit)}. When did that stock move? If you cannot tell, recount.`,
+    actions: [
+      {
+        label: 'All before the count',
+        onPress: () => review.decide(entryDrafts.importsCameFirst(line)),
+      },
+      {
+        label: 'All after it',
+        onPress: () => review.decide(entryDrafts.confirm(line, true)),
+      },
+      { label: 'Recount', onPress: () => review.recount(line) },
+    ],
+  };
+}
+
 function unconfirmedProps({ line, review }: LineProps) {
+  if (importedChange(line.carried) !== 0)
+    return importedProps({ line, review });
   const answer = (countedFirst: boolean) => () =>
     review.decide(entryDrafts.confirm(line, countedFirst));
   return {

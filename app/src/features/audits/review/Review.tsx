@@ -24,6 +24,7 @@ import { QuestionRow } from './QuestionRow';
 import { reviewActions } from './reviewActions';
 import { ReviewSummary } from './ReviewSummary';
 import { SubmitFooter } from './SubmitFooter';
+import { UnmatchedRow } from './UnmatchedRow';
 import { useSubmit } from './useSubmit';
 
 const FEW = 5;
@@ -124,12 +125,7 @@ export function Review({ count }: { count: AuditCount }) {
       lines: groups.unmatched,
       foldAt: FEW,
       renderLine: line => (
-        <LineRow
-          line={line}
-          review={review}
-          detail={line.rawQty === null ? undefined : `Counted ${line.rawQty}`}
-          actions={[{ label: 'Link to a package', onPress: open(line) }]}
-        />
+        <UnmatchedRow line={line} review={review} onChoose={open(line)} />
       ),
     },
     {

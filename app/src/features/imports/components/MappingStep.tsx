@@ -8,6 +8,7 @@ import {
   type FileKind,
   mappingProblems,
   type MappingQuestion,
+  withoutBlanks,
 } from '@dispensary/domain';
 
 import {
@@ -38,9 +39,6 @@ const DATE_ORDERS = [
   { value: 'monthFirst', label: 'Month first: 1/31' },
   { value: 'dayFirst', label: 'Day first: 31/1' },
 ];
-
-const withoutBlanks = (values: object) =>
-  Object.fromEntries(Object.entries(values).filter(([, value]) => value));
 
 const schemaFor = (kind: FileKind) =>
   z

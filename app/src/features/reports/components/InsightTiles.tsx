@@ -26,7 +26,11 @@ export function InsightTiles({
         icon="cost"
         tone="danger"
         label="Lost at cost"
-        count={formatCost(Math.round(loss.cost)).replace('.00', '')}
+        count={
+          loss.uncosted > 0 && loss.uncosted === loss.count
+            ? '–'
+            : formatCost(Math.round(loss.cost)).replace('.00', '')
+        }
         detail={
           loss.uncosted > 0
             ? `${loss.uncosted} with no cost`

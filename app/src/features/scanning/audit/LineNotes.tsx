@@ -1,5 +1,6 @@
 import {
   type AuditLine,
+  describeComment,
   formatDelta,
   formatQuantity,
   roomsHolding,
@@ -8,7 +9,7 @@ import {
 } from '@dispensary/domain';
 
 import { Text } from '@/components';
-import { useUser } from '@/data';
+import { useRecords, useUser } from '@/data';
 import { useRoomName } from '@/features/stock/hooks/useRoomName';
 
 import { identityOfLine, whoCounted } from './describeLine';
@@ -30,7 +31,12 @@ export function LineNotes({ line, tally, blind }: Props) {
   const moved = sumQuantities(line.carried.map(({ change }) => change));
   const counters = whoCounted(line, unit, user.id);
 
+  const recounted = useRecords('discrepancies').find(
+    item => item.recountAuditId === line.auditId && item.packageId === line.id,
+  );
+
   const notes = [
+    recounted && describeComment(recounted),
     line.unmatched && 'You can link this code to a package in Review.',
     line.state === 'away' && 'In transit, so its count changes nothing here.',
     pkg?.status === 'depleted' &&

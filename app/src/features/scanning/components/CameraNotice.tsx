@@ -23,25 +23,29 @@ const NOTICES = {
 
 interface Props {
   reason: keyof typeof NOTICES;
+  /** Once codes come in another way, the advice gives its room to the list. */
+  brief: boolean;
   onRetry: () => void;
 }
 
-export function CameraNotice({ reason, onRetry }: Props) {
+export function CameraNotice({ reason, brief, onRetry }: Props) {
   const colors = useColors();
   const { title, message } = NOTICES[reason];
   const openSettings =
     reason === 'denied' ? cameraPermissionHelp.openSettings : undefined;
   const actionLabel = openSettings ? 'Open Settings' : 'Try again';
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, brief && styles.brief]}>
       <Icon name="cameraOff" color={VIEWFINDER.quietText} />
       <View style={styles.words}>
         <Text variant="label" style={styles.title}>
           {title}
         </Text>
-        <Text variant="footnote" style={styles.message}>
-          {message}
-        </Text>
+        {!brief && (
+          <Text variant="footnote" style={styles.message}>
+            {message}
+          </Text>
+        )}
       </View>
       {reason !== 'paused' && (
         <Touchable
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     backgroundColor: VIEWFINDER.ground,
   },
+  brief: { minHeight: size.row, paddingVertical: 0 },
   words: { flex: 1 },
   title: { color: VIEWFINDER.text },
   message: { color: VIEWFINDER.quietText },

@@ -94,7 +94,11 @@ export function NumberField({
           onActivate();
         }}
         onBlur={() => setFocused(false)}
-        style={[styles.input, { color: colors.text }]}
+        style={[
+          styles.input,
+          (text || savedText).length > 6 && styles.long,
+          { color: colors.text },
+        ]}
       />
     </View>
   );
@@ -115,6 +119,7 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     pointerEvents: 'none',
   },
+  long: { fontSize: 17 },
   input: {
     width: '100%',
     minHeight: 52,

@@ -27,6 +27,7 @@ interface Props {
   tare?: number | null;
   /** Throw an Error to refuse: its message shows under the field. */
   onSave: (count: TypedCount) => unknown;
+  onDropped?: () => void;
   /** Shows the − and + buttons. */
   onStep?: (by: 1 | -1) => unknown;
   /** The usual answer, offered as one tap while there is no value. */
@@ -45,6 +46,7 @@ export function QuantityEntry({
   value,
   tare,
   onSave,
+  onDropped,
   onStep,
   shortcut,
   verdict,
@@ -59,7 +61,7 @@ export function QuantityEntry({
     tare: tare ?? null,
   };
   const { draft, isDirty, reading, problem, edit, discard, save } =
-    useQuantityDraft({ itemKey, unit, saved, onSave });
+    useQuantityDraft({ itemKey, unit, saved, onSave, onDropped });
 
   useEffect(() => {
     setKeypadField(prompt === 'keypad' && !isDesk ? 'quantity' : undefined);

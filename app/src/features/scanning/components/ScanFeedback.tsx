@@ -78,7 +78,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
     pointerEvents: 'none',
   },
-  overNotice: { justifyContent: 'center', backgroundColor: VIEWFINDER.ground },
+  overNotice: {
+    padding: 0,
+    justifyContent: 'center',
+    backgroundColor: VIEWFINDER.ground,
+  },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -57,7 +57,11 @@ export function Viewfinder({ scanner, collapsed }: Props) {
         onStateChange={scanner.setCamera}
       />
       {notice && !collapsed && (
-        <CameraNotice reason={notice} onRetry={() => setAttempt(attempt + 1)} />
+        <CameraNotice
+          reason={notice}
+          brief={Boolean(scanner.lastScan)}
+          onRetry={() => setAttempt(attempt + 1)}
+        />
       )}
       <ScanFeedback lastScan={scanner.lastScan} aiming={!notice} />
       {camera.hasTorch && !notice && !collapsed && (

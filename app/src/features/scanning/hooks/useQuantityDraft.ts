@@ -19,13 +19,21 @@ interface Options {
   unit: UnitOfMeasure;
   saved: Record<DraftField, number | null>;
   onSave: (count: TypedCount) => unknown;
+  /** The item was left with something typed that could not be saved. */
+  onDropped?: () => void;
 }
 
 /**
  * What is being typed for one item. It is saved by `save`, and also before the
  * next scan and when the item or screen is left, so that it is never dropped.
  */
-export function useQuantityDraft({ itemKey, unit, saved, onSave }: Options) {
+export function useQuantityDraft({
+  itemKey,
+  unit,
+  saved,
+  onSave,
+  onDropped,
+}: Options) {
   const { unsaved, saveTyped } = useScannerInputs();
   const [draft, setDraft] = useState(BLANK);
   const [problem, setProblem] = useState<string>();
@@ -60,6 +68,7 @@ export function useQuantityDraft({ itemKey, unit, saved, onSave }: Options) {
       const { message } = error as Error;
       if (leaving) {
         toast(`Not saved. ${message}`, { tone: 'danger' });
+        onDropped?.();
       } else {
         update(next);
         setProblem(message);

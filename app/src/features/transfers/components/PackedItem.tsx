@@ -58,8 +58,9 @@ export function PackedItem({
         itemKey={item.id}
         label="Send"
         unit={item.unitOfMeasure}
-        value={line.sentQty}
+        value={line.sentQty || null}
         onSave={save}
+        onDropped={() => onChange({ sentQty: 0 })}
         prompt="focus"
       />
       {isSplit && (

@@ -7,6 +7,7 @@ import {
   formatQuantity,
   type Package,
   sendingProblem,
+  sentQuantityProblem,
   tagSchema,
   type Transfer,
 } from '@dispensary/domain';
@@ -74,6 +75,13 @@ export function Packing({ draft }: { draft?: Transfer }) {
     return { outcome: 'match', message: 'Fresh tag' };
   }
 
+  function next() {
+    const blank = lines.find(line => line.sentQty === 0);
+    if (!blank) return setSending(true);
+    hold(blank.packageId);
+    throw new Error('Enter how much of this package to send');
+  }
+
   function renderRow(line: PackedLine) {
     const item = stock.get(line.packageId);
     const unit = item?.unitOfMeasure ?? 'each';
@@ -81,8 +89,12 @@ export function Packing({ draft }: { draft?: Transfer }) {
       <Row
         label={item?.productName ?? 'No longer at this location: tap to remove'}
         code={item?.tag}
-        value={formatQuantity(line.sentQty, unit)}
-        valueTone={item && line.sentQty <= item.quantity ? 'default' : 'danger'}
+        value={line.sentQty ? formatQuantity(line.sentQty, unit) : 'How much?'}
+        valueTone={
+          item && !sentQuantityProblem(item, line.sentQty)
+            ? 'default'
+            : 'danger'
+        }
         valueDetail={item && `of ${formatQuantity(item.quantity, unit)}`}
         selected={isHeld(line)}
         chevron={false}
@@ -104,7 +116,7 @@ export function Packing({ draft }: { draft?: Transfer }) {
         action={{
           label: 'Next',
           disabled: lines.length === 0,
-          onPress: () => setSending(true),
+          onPress: next,
         }}
         current={
           heldLine &&
