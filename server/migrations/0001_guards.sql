@@ -208,3 +208,6 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER guard_requests AFTER INSERT ON push_attempts REFERENCING NEW TABLE AS new_rows
 FOR EACH STATEMENT EXECUTE FUNCTION guard_push_requests();
+--> statement-breakpoint
+-- A submit rewrites every package of a store. With room on each page, no index changes.
+ALTER TABLE packages SET (fillfactor = 45);

@@ -4,7 +4,9 @@ import pg from 'pg';
 import type { Changes } from '@dispensary/domain';
 
 import { type Actor, requireLocation } from './auth/actor';
+import { columnsOf } from './db/bulk';
 import { type Db, drizzleOn } from './db/connect';
+import { prepared } from './db/prepared';
 import { found } from './db/records';
 import { locations } from './db/schema';
 import { conflict } from './http/errors';
@@ -39,6 +41,15 @@ interface WorkOptions {
 }
 
 const connections = new WeakMap<pg.PoolClient, Db>();
+
+const raiseVersion = prepared(db =>
+  db
+    .update(locations)
+    .set({ version: sql`${locations.version} + 1` })
+    .where(eq(locations.id, sql.placeholder('locationId')))
+    .returning(columnsOf(locations, 'version', 'name', 'active'))
+    .prepare('raise_version'),
+);
 
 function beginStatement(
   { database }: Services,
@@ -77,15 +88,7 @@ function createWork(
       if (held) return held.version;
       requireLocation(this.actor, locationId);
       const { version, name, active } = found(
-        await tx
-          .update(locations)
-          .set({ version: sql`${locations.version} + 1` })
-          .where(eq(locations.id, locationId))
-          .returning({
-            version: locations.version,
-            name: locations.name,
-            active: locations.active,
-          }),
+        await raiseVersion(tx).execute({ locationId }),
         'Location',
       );
       if (!active && this.actor.kind !== 'system')

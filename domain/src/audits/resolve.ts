@@ -24,10 +24,17 @@ export function resolveCount(
   covers: (pkg: Package) => boolean,
 ): ResolvedCount {
   const kind = count.kind ?? (count.quantity == null ? 'seen' : 'total');
-  if (!needsMatching(count)) return { ...count, kind };
+  // Assigning is several times faster than spreading, and batches are large.
+  const resolved = Object.assign({}, count, { kind });
+  if (!needsMatching(count)) return resolved;
   const scan = draftOfScan(matchCode(count.code, stock), covers);
-  if (kind === 'total') return { ...count, ...scan, kind, unitId: null };
-  return { ...count, ...scan, kind: kind === 'extra' ? kind : scan.kind };
+  return Object.assign(
+    resolved,
+    scan,
+    kind === 'total'
+      ? { kind, unitId: null }
+      : { kind: kind === 'extra' ? kind : scan.kind },
+  );
 }
 
 const REQUIRED_FIELDS: Partial<Record<EntryKind, (keyof NewCount)[]>> = {

@@ -45,19 +45,19 @@ export interface SubmittedCount
 const toFinding = (
   count: SubmittedCount,
   countId: string,
-): Finding & CountSource => ({
-  ...count,
-  countId,
-  auditId: count.auditId ?? null,
-  auditLineId: count.auditLineId ?? null,
-  transferId: count.transferId ?? null,
-  delta: subtractQuantity(count.countedQty, count.expectedQty),
-  reason: count.reason ?? 'other',
-  note: count.note ?? '',
-  missing: count.missing ?? false,
-  foundInRoomId: count.foundInRoomId ?? null,
-  alsoCountedBy: count.alsoCountedBy ?? [],
-});
+): Finding & CountSource =>
+  Object.assign({}, count, {
+    countId,
+    auditId: count.auditId ?? null,
+    auditLineId: count.auditLineId ?? null,
+    transferId: count.transferId ?? null,
+    delta: subtractQuantity(count.countedQty, count.expectedQty),
+    reason: count.reason ?? 'other',
+    note: count.note ?? '',
+    missing: count.missing ?? false,
+    foundInRoomId: count.foundInRoomId ?? null,
+    alsoCountedBy: count.alsoCountedBy ?? [],
+  });
 
 export async function readLatestCountTimes(
   work: Work,

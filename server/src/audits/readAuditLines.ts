@@ -34,12 +34,12 @@ export async function readAuditLines(
     .map(line => {
       const pkg = tally.packageOf(line);
       return {
-        ...line,
-        ...(isBlinded && BLINDED),
         tag: (line.packageId && pkg?.tag) ?? null,
         productName: pkg?.productName ?? null,
         unitOfMeasure: pkg?.unitOfMeasure ?? null,
         unitCost: pkg?.unitCost ?? null,
+        ...line,
+        ...(isBlinded && BLINDED),
       };
     });
 }

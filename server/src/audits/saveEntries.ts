@@ -1,5 +1,3 @@
-import { sql } from 'drizzle-orm';
-
 import {
   type Audit,
   type CountEntry,
@@ -43,7 +41,7 @@ export async function saveEntries(
     work.tx,
     countEntries,
     entries,
-    sql`on conflict do nothing returning id`,
+    'on conflict do nothing returning id',
   );
   const newIds = new Set(rows.map(row => row.id));
   // Deleting keeps only the first of an id that is given twice, as the insert does.

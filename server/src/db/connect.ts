@@ -9,7 +9,7 @@ import { openEmbeddedDatabase } from './embedded';
 import { migrate } from './migrate';
 import { inTransaction, postgresPool } from './postgres';
 
-export type Db = NodePgDatabase;
+export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 
 export interface Database {
   pool: pg.Pool;
