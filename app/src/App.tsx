@@ -1,9 +1,11 @@
 import { KitProvider, ScreenChromeContext } from '@/components';
 import { useOptionalLocation, useSessionKey, useSessionStage } from '@/data';
+import { WarmUp } from '@/features/audits/components/WarmUp';
 import { DataProvider, WorkspaceGate } from '@/features/session';
 import { OfflineBanner, SyncEffects, SyncStatusButton } from '@/features/sync';
 import { storeClock } from '@/format';
 import { Navigation } from '@/navigation/Navigation';
+import { SchemeProvider } from '@/theme';
 
 const chromeByStage = {
   signedOut: {},
@@ -22,7 +24,12 @@ function SessionScreens() {
     <KitProvider key={useSessionKey()}>
       <ScreenChromeContext value={chromeByStage[stage]}>
         <Navigation stage={stage}>
-          {stage === 'inLocation' && <SyncEffects />}
+          {stage === 'inLocation' && (
+            <>
+              <SyncEffects />
+              <WarmUp />
+            </>
+          )}
         </Navigation>
       </ScreenChromeContext>
     </KitProvider>
@@ -31,10 +38,12 @@ function SessionScreens() {
 
 export function App() {
   return (
-    <DataProvider>
-      <WorkspaceGate>
-        <SessionScreens />
-      </WorkspaceGate>
-    </DataProvider>
+    <SchemeProvider>
+      <DataProvider>
+        <WorkspaceGate>
+          <SessionScreens />
+        </WorkspaceGate>
+      </DataProvider>
+    </SchemeProvider>
   );
 }

@@ -1,5 +1,4 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
 import Color from 'color';
 
 const light = {
@@ -55,7 +54,9 @@ const darkInSheet: Colors = { ...dark, page: dark.sheet, card: '#2C2C2E' };
 /** True inside sheets and modals, whose dark surfaces are a step lighter. */
 export const ElevatedContext = createContext(false);
 
-export const useIsDark = () => useColorScheme() === 'dark';
+export const DarkContext = createContext(false);
+
+export const useIsDark = () => useContext(DarkContext);
 
 export function useColors(): Colors {
   const isElevated = useContext(ElevatedContext);

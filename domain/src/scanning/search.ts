@@ -1,4 +1,6 @@
 import type { Package } from '../catalog/records';
+import { groupBy } from '../collections';
+import { compareNames } from '../wording';
 
 export type Searchable = Pick<Package, 'productName' | 'tag'> &
   Partial<Pick<Package, 'sku' | 'barcodes'>>;
@@ -54,14 +56,9 @@ export function searchPackages<T extends Searchable>(
 
 /** By product name, then tag. Collating is slow, so each name is collated once. */
 export function sortPackages<T extends Searchable>(items: readonly T[]) {
-  const byName = new Map<string, T[]>();
-  for (const item of items) {
-    const namesakes = byName.get(item.productName);
-    if (namesakes) namesakes.push(item);
-    else byName.set(item.productName, [item]);
-  }
+  const byName = groupBy(items, item => item.productName);
   return [...byName.keys()]
-    .sort(new Intl.Collator('en-US', { numeric: true }).compare)
+    .sort(compareNames)
     .flatMap(
       name => byName.get(name)?.sort((a, b) => (a.tag < b.tag ? -1 : 1)) ?? [],
     );

@@ -1,4 +1,5 @@
 import {
+  compareNames,
   costOf,
   countOf,
   describeDecision,
@@ -37,11 +38,9 @@ export const packageColumns: ColumnOf<Named>[] = [
   },
 ];
 
-const collator = new Intl.Collator('en', { numeric: true });
-
 export const byProduct = (a: Named, b: Named) =>
-  collator.compare(a.productName ?? '', b.productName ?? '') ||
-  collator.compare(a.tag ?? '', b.tag ?? '');
+  compareNames(a.productName ?? '', b.productName ?? '') ||
+  compareNames(a.tag ?? '', b.tag ?? '');
 
 export const sentences = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join('. ');

@@ -1,11 +1,14 @@
 import {
   type ReactNode,
   type Ref,
+  useDeferredValue,
   useImperativeHandle,
   useMemo,
   useRef,
 } from 'react';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+
+import { useFocused } from '@/hooks/useFocused';
 
 import type { EmptyStateProps } from '../EmptyState';
 import { Group } from '../Group';
@@ -58,13 +61,14 @@ function flatten<Item>(sections: readonly ListSection<Item>[]) {
   return entries;
 }
 
+const DRAW_DISTANCE = 250;
+
 const typeOf = (entry: { type: string }) => entry.type;
 
 // A row added on top, such as the latest scan, must push the others down.
 const keepOffset = { disabled: true };
 
-/** Groups of any length: only the rows in view are mounted. */
-export function GroupedList<Item>({
+function List<Item>({
   sections,
   keyOf,
   renderRow,
@@ -76,6 +80,8 @@ export function GroupedList<Item>({
   ref,
 }: GroupedListProps<Item>) {
   const entries = useMemo(() => flatten(sections), [sections]);
+  // Rows beyond the screen's edge wait until those on it are showing.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const list = useRef<FlashListRef<Entry<Item>>>(null);
   useImperativeHandle(ref, () => ({
     scrollToTop: () =>
@@ -105,6 +111,7 @@ export function GroupedList<Item>({
     <FlashList
       ref={list}
       data={entries}
+      drawDistance={drawDistance}
       renderItem={renderEntry}
       getItemType={typeOf}
       keyExtractor={entry =>
@@ -119,4 +126,11 @@ export function GroupedList<Item>({
       tabIndex={0}
     />
   );
+}
+
+/** Groups of any length. Only the rows in view are mounted, and they rest while their screen is covered. */
+export function GroupedList<Item>(props: GroupedListProps<Item>) {
+  const shown = useRef<ReactNode>(null);
+  if (useFocused() || !shown.current) shown.current = <List {...props} />;
+  return shown.current;
 }

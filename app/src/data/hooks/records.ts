@@ -30,7 +30,8 @@ type Update<Row, Value> = (value: Value, changes: Change<Row>[]) => Value;
 
 const readersByTable = new WeakMap<object, Map<object, () => unknown>>();
 
-function readerOf<Row, Value>(
+/** Reads what `useDerived` gives, outside a component. */
+export function readerOf<Row, Value>(
   table: Table<Row>,
   build: Build<Row, Value>,
   update?: Update<Row, Value>,

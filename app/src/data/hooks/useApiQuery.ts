@@ -1,15 +1,8 @@
-import {
-  useCallback,
-  useContext,
-  useEffect,
-  useMemo,
-  useRef,
-  useSyncExternalStore,
-} from 'react';
-import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 
 import type { Endpoint } from '@dispensary/domain';
 
+import { useFocused } from '@/hooks/useFocused';
 import { useAppSelector } from '@/redux/useAppSelector';
 
 import type { ApiFailure } from '../server/ApiFailure';
@@ -27,28 +20,11 @@ export interface Query<Data> {
   refetch(): unknown;
 }
 
-/** Sheets sit outside every screen, and count as focused. */
-function useFocused() {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stopFocus = navigation?.addListener('focus', onChange);
-      const stopBlur = navigation?.addListener('blur', onChange);
-      return () => {
-        stopFocus?.();
-        stopBlur?.();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
-/** Reads from the server, and again on focus, on reconnecting and after changes. */
+/** Reads from the server, and again on focus, on reconnecting and after changes, unless the answer is final. */
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   args?: ArgsOf<E>,
-  { skip = false } = {},
+  { skip = false, isFinal = false } = {},
 ): Query<AnswerOf<E>> {
   const { call } = useClient();
   const argsText = JSON.stringify(args ?? {});
@@ -63,14 +39,14 @@ export function useApiQuery<E extends Endpoint>(
     read,
     {
       skip,
-      refetchOnMountOrArgChange: true,
+      refetchOnMountOrArgChange: !isFinal,
     },
   );
 
   // A hidden screen has no revision, so it refetches once when it returns.
   const focused = useFocused();
   const revision = useAppSelector(({ sync }) =>
-    focused && !skip ? sync.revision : null,
+    focused && !skip && !(isFinal && currentData) ? sync.revision : null,
   );
   const fetchedRevision = useRef(revision);
   useEffect(() => {

@@ -18,7 +18,7 @@ interface Sources {
 }
 
 /** An audit's tally over the device copy, worked out again only when read after a change. */
-export function createLiveTally(
+function createLiveTally(
   auditId: string,
   { audits, packages, counts }: Sources,
 ) {
@@ -43,6 +43,8 @@ export function createLiveTally(
       return tally;
     },
     setChanges(latest: readonly StockChange[]) {
+      // The ledger only grows, so as many changes are the same changes.
+      if (latest.length === changes.length) return;
       changes = latest;
       changesArrived.emit();
     },
@@ -53,4 +55,18 @@ export function createLiveTally(
       return () => stops.forEach(stop => stop());
     },
   };
+}
+
+type LiveTally = ReturnType<typeof createLiveTally>;
+
+const shared = new WeakMap<Sources['audits'], Map<string, LiveTally>>();
+
+/** One for all the screens of an audit, kept while it is open. */
+export function liveTallyOf(auditId: string, sources: Sources) {
+  const tallies = shared.get(sources.audits) ?? new Map<string, LiveTally>();
+  const live = tallies.get(auditId) ?? createLiveTally(auditId, sources);
+  shared.set(sources.audits, tallies.set(auditId, live));
+  for (const id of tallies.keys())
+    if (sources.audits.get(id)?.status !== 'open') tallies.delete(id);
+  return live;
 }

@@ -4,7 +4,7 @@ import { api } from '@dispensary/domain';
 
 import { useApiQuery, useRecord, useTable } from '@/data';
 
-import { createLiveTally } from '../liveTally';
+import { liveTallyOf } from '../liveTally';
 import { useRecordEntries } from './useRecordEntries';
 import { useWhileFocused } from './useWhileFocused';
 
@@ -14,7 +14,7 @@ export function useAuditCount(auditId: string) {
   const packages = useTable('packages');
   const counts = useTable('counts');
   const live = useMemo(
-    () => createLiveTally(auditId, { audits, packages, counts }),
+    () => liveTallyOf(auditId, { audits, packages, counts }),
     [auditId, audits, packages, counts],
   );
 

@@ -1,10 +1,39 @@
-import { useMemo } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import dayjs from 'dayjs';
 
-import { pickCycleCount, rankByDue } from '@dispensary/domain';
+import {
+  type Audit,
+  type Discrepancy,
+  type Package,
+  pickCycleCount,
+  rankByDue,
+} from '@dispensary/domain';
 
 import { useLocation, useRecords, useServerNow, useTable } from '@/data';
 
 import { useWhileFocused } from './useWhileFocused';
+
+// Home, Insights and the list of what is due share one ranking.
+const cycleCountOf = weakMapMemoize(
+  (
+    packages: readonly Package[],
+    discrepancies: readonly Discrepancy[],
+    audits: readonly Audit[],
+    countEveryDays: number,
+    now: string,
+  ) => {
+    const ranked = rankByDue({ packages, countEveryDays, now }, discrepancies);
+    return {
+      countEveryDays,
+      ranked,
+      overdue: ranked.filter(due => due.overdue),
+      picked: pickCycleCount(ranked, countEveryDays, audits),
+      underWay: audits.find(
+        ({ kind, status }) => kind === 'cycle' && status === 'open',
+      ),
+    };
+  },
+);
 
 /** What is due at the active location, and today's share of it. */
 export function useCycleCount() {
@@ -15,20 +44,13 @@ export function useCycleCount() {
   const discrepancies = useRecords('discrepancies');
   const audits = useRecords('audits');
 
-  return useMemo(() => {
-    const ranked = rankByDue(
-      { packages, countEveryDays, now: serverNow() },
-      discrepancies,
-    );
-    return {
-      countEveryDays,
-      ranked,
-      overdue: ranked.filter(due => due.overdue),
-      picked: pickCycleCount(ranked, countEveryDays, audits),
-      underWay: audits.find(
-        ({ kind, status }) => kind === 'cycle' && status === 'open',
-      ),
-    };
-  }, [packages, discrepancies, audits, countEveryDays, serverNow]);
+  const endOfHour = dayjs(serverNow()).endOf('hour').toISOString();
+  return cycleCountOf(
+    packages,
+    discrepancies,
+    audits,
+    countEveryDays,
+    endOfHour,
+  );
 }
 export type CycleCount = ReturnType<typeof useCycleCount>;

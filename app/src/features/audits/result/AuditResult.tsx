@@ -4,6 +4,7 @@ import {
   api,
   type Audit,
   countOf,
+  type Discrepancy,
   groupBy,
   indexBy,
   type ListedLine,
@@ -12,8 +13,9 @@ import {
   sortPackages,
 } from '@dispensary/domain';
 
-import { Banner, Button, Screen } from '@/components';
+import { Banner, Button, Group, Row, Screen } from '@/components';
 import { useApiQuery, useRecords } from '@/data';
+import { differenceRow } from '@/features/approvals/describe';
 import { QueryState } from '@/features/sync';
 import { formatDate } from '@/format';
 import { useSelection } from '@/hooks/useSelection';
@@ -26,6 +28,8 @@ import { joinDetails } from '../wording';
 import { ResultRow } from './ResultRow';
 import { ResultSheet } from './ResultSheet';
 import { ResultSummary } from './ResultSummary';
+
+const FIRST_SCREENFUL = 5;
 
 const SECTIONS = [
   { key: 'differs', heading: 'Differences', foldAt: 20 },
@@ -60,12 +64,30 @@ function groupLines(lines: readonly ListedLine[], search: string) {
   );
 }
 
+/** What the device can show at once, and offline. */
+function KnownDifferences({ discrepancies }: { discrepancies: Discrepancy[] }) {
+  if (discrepancies.length === 0) return null;
+  return (
+    <Group heading="Differences">
+      {sortPackages(discrepancies)
+        .slice(0, FIRST_SCREENFUL)
+        .map(item => (
+          <Row key={item.id} {...differenceRow(item)} />
+        ))}
+    </Group>
+  );
+}
+
 /** A submitted, completed or abandoned audit. */
 export function AuditResult({ audit }: { audit: Audit }) {
-  const query = useApiQuery(api.listAuditLines, {
-    params: { id: audit.id },
-    query: { limit: MAX_BATCH },
-  });
+  const query = useApiQuery(
+    api.listAuditLines,
+    {
+      params: { id: audit.id },
+      query: { limit: MAX_BATCH },
+    },
+    { isFinal: true },
+  );
   const lines = query.data?.items;
   const search = useLineSearch(lines?.length ?? 0);
   const groups = useMemo(
@@ -127,6 +149,7 @@ export function AuditResult({ audit }: { audit: Audit }) {
       }
     >
       {!lines && summary}
+      {!lines && <KnownDifferences discrepancies={discrepancies} />}
       <QueryState query={query}>
         <FoldedList
           header={!search.text && !selection.ids && summary}

@@ -4,6 +4,7 @@ import { type AuditLine, countOf, mayAbandon } from '@dispensary/domain';
 
 import { Button, Group, Row, Screen } from '@/components';
 import { useUser } from '@/data';
+import { useSortedStock } from '@/features/stock/hooks/useSortedStock';
 import { useSelection } from '@/hooks/useSelection';
 import { navigate } from '@/navigation';
 
@@ -37,9 +38,10 @@ export function Review({ count }: { count: AuditCount }) {
   const submission = useSubmit(review);
   const selection = useSelection();
   const search = useLineSearch(tally.lines.length);
+  const sortedStock = useSortedStock();
   const groups = useMemo(
-    () => groupLines(tally, search.text),
-    [tally, search.text],
+    () => groupLines(tally, sortedStock, search.text),
+    [tally, sortedStock, search.text],
   );
 
   const [openId, setOpenId] = useState('');

@@ -2,25 +2,34 @@ import {
   type AuditLine,
   isOutstanding,
   isQuestioned,
+  type Package,
   searchPackages,
-  sortPackages,
   type Tally,
 } from '@dispensary/domain';
 
 /** Review's groups, each in the order of product names. A misplaced line is also in one of the others. */
-export function groupLines(tally: Tally, search = '') {
-  const named = tally.lines.map(line => {
-    const pkg = tally.packageOf(line);
-    return {
+export function groupLines(
+  tally: Tally,
+  sortedStock: readonly Package[],
+  search = '',
+) {
+  const lines: AuditLine[] = [];
+  for (const { id } of searchPackages(sortedStock, search)) {
+    const line = tally.line(id);
+    if (line) lines.push(line);
+  }
+  const others = tally.lines
+    .filter(
+      line =>
+        !line.packageId || (line.state === 'away' && !tally.packageOf(line)),
+    )
+    .map(line => ({
       line,
-      productName: pkg?.productName ?? '',
-      tag: pkg?.tag ?? line.scannedCode,
-      sku: pkg?.sku,
-    };
-  });
-  const lines = sortPackages(searchPackages(named, search)).map(
-    ({ line }) => line,
-  );
+      productName: tally.packageOf(line)?.productName ?? '',
+      tag: line.scannedCode,
+    }));
+  for (const { line } of searchPackages(others, search)) lines.push(line);
+
   const inState = (state: AuditLine['state']) =>
     lines.filter(line => line.state === state && !line.productId);
   const matching = inState('matches');

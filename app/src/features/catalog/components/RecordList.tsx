@@ -1,5 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { compareNames } from '@dispensary/domain';
+
 import {
   type Action,
   GroupedList,
@@ -26,8 +28,6 @@ interface RecordListProps<Item> {
   footer?: ReactNode;
 }
 
-const { compare } = new Intl.Collator('en-US', { numeric: true });
-
 /** An admin list: searchable, by name, with deactivated records last. */
 export function RecordList<Item extends { id: string; active?: boolean }>({
   title,
@@ -46,7 +46,7 @@ export function RecordList<Item extends { id: string; active?: boolean }>({
     () =>
       (items ?? [])
         .map(item => ({ item, row: toRow(item) }))
-        .sort((a, b) => compare(a.row.label, b.row.label)),
+        .sort((a, b) => compareNames(a.row.label, b.row.label)),
     [items, toRow],
   );
   const sections = useMemo(() => {

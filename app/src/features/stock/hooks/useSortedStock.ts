@@ -1,6 +1,6 @@
 import { type Package, sortPackages } from '@dispensary/domain';
 
-import { useDerived } from '@/data';
+import { readerOf, type Table, useDerived } from '@/data';
 
 type Changes = readonly { id: string; before?: Package; after?: Package }[];
 
@@ -22,3 +22,6 @@ function keepSorted(sorted: Package[], changes: Changes) {
 
 export const useSortedStock = () =>
   useDerived('packages', sortPackages<Package>, keepSorted);
+
+export const sortedStockOf = (packages: Table<Package>) =>
+  readerOf(packages, sortPackages<Package>, keepSorted)();

@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+
+import { useCopyState, useTable } from '@/data';
+import { sortedStockOf } from '@/features/stock/hooks/useSortedStock';
+
+import { stockIndexOf } from '../hooks/useStockIndex';
+import { liveTallyOf } from '../liveTally';
+
+const PAUSE_MS = 200;
+const MOST_AUDITS = 3;
+
+/** While the user reads Home, works out what the lists and the first scan will need. */
+export function WarmUp() {
+  const isDownloaded = useCopyState().data;
+  const audits = useTable('audits');
+  const packages = useTable('packages');
+  const counts = useTable('counts');
+
+  useEffect(() => {
+    if (!isDownloaded) return;
+    const open = audits
+      .all()
+      .filter(({ status }) => status === 'open')
+      .slice(-MOST_AUDITS);
+    const timers = [
+      ...open.map(
+        ({ id }) =>
+          () =>
+            liveTallyOf(id, { audits, packages, counts }).read(),
+      ),
+      () => sortedStockOf(packages),
+      () => stockIndexOf(packages).withTag(''),
+    ].map((step, index) => setTimeout(step, (index + 1) * PAUSE_MS));
+    return () => timers.forEach(clearTimeout);
+  }, [isDownloaded, audits, packages, counts]);
+
+  return null;
+}
