@@ -1,5 +1,6 @@
 import { button, expect, test } from './support/fixtures';
 import { dialog, field, fill, heading, press, tab } from './support/forms';
+import { startAudit } from './support/scanning';
 
 test('every screen has a URL that survives a reload, with a way back', async ({
   store,
@@ -69,6 +70,24 @@ test('a form asks before typed text is lost, however it is closed', async ({
   await expect(dialog(page, 'Add room')).toBeHidden();
   await expect(heading(page, 'Rooms')).toBeVisible();
   await expect(page).toHaveURL('/admin/rooms');
+});
+
+test('scrolling reaches the end of a long list', async ({ store, openAs }) => {
+  await store.addPackages(
+    Array.from({ length: 300 }, (_, index) => ({ name: `Lot ${index + 1}` })),
+  );
+  const page = await openAs(store.manager);
+  for (const path of [
+    '/stock',
+    `/audits/${(await startAudit(store)).id}/scan`,
+  ]) {
+    await page.goto(path);
+    await button(page, /^Lot 1 /).hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 5000);
+      await expect(button(page, /^Lot 300 /)).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [100], timeout: 30_000 });
+  }
 });
 
 test('a long list stays virtualized while another screen or tab covers it', async ({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { fakeCameraArgs, writeCameraVideo } from './camera';
 import { button, expect, test } from './fixtures';
@@ -76,35 +77,35 @@ export async function typeQuantity(page, text, name?) {
   await quantityField(page, name).press('Enter');
 }
 
-/** Sends codes as a handheld scanner does: as keys, without waiting for the page. */
+/** Sends text as a handheld scanner does: as keys, with no pause between them. */
+export function sendKeys(session, keys) {
+  const timestamp = Date.now() / 1000;
+  const send = event =>
+    session.send('Input.dispatchKeyEvent', { ...event, timestamp });
+  return Promise.all(
+    keys.flatMap(key => [
+      send({
+        type: 'keyDown',
+        key,
+        ...(key === 'Enter'
+          ? { text: '\r', windowsVirtualKeyCode: 13 }
+          : { text: key }),
+      }),
+      send({ type: 'keyUp', key }),
+    ]),
+  );
+}
+
+/** Keeps to the rate without waiting for the page. */
 export async function scanWithKeyboard(page, codes, codesASecond = 20) {
   const session = await page.context().newCDPSession(page);
-  const startedAt = Date.now();
-  const sent = [];
-  for (const [index, code] of codes.entries()) {
-    const due = startedAt + (index * 1000) / codesASecond;
-    await new Promise(resolve => setTimeout(resolve, due - Date.now()));
-    const timestamp = Date.now() / 1000;
-    for (const key of [...code, 'Enter']) {
-      const event =
-        key === 'Enter'
-          ? { key, text: '\r', windowsVirtualKeyCode: 13 }
-          : { key, text: key };
-      sent.push(
-        session.send('Input.dispatchKeyEvent', {
-          ...event,
-          timestamp,
-          type: 'keyDown',
-        }),
-        session.send('Input.dispatchKeyEvent', {
-          key,
-          timestamp,
-          type: 'keyUp',
-        }),
-      );
-    }
-  }
-  await Promise.all(sent);
+  await Promise.all(
+    codes.map((code, index) =>
+      pause((index * 1000) / codesASecond).then(() =>
+        sendKeys(session, [...code, 'Enter']),
+      ),
+    ),
+  );
   await session.detach();
 }
 

@@ -24,7 +24,7 @@ export interface TallyInputs {
 }
 
 interface Derivation {
-  pkg: Package | undefined;
+  pkg: Package;
   entries: readonly CountEntry[];
   changes: readonly StockChange[];
   line: AuditLine;
@@ -53,8 +53,9 @@ export class Tally {
   private readonly standing: ReturnType<typeof standingEntries>;
   private readonly changesByPackage: Map<string, StockChange[]>;
   private readonly edited: Set<string>;
-  private readonly derivations = new Map<string, Derivation>();
-  /** Product lines, the lines that they verify, and unmatched lines. */
+  /** By the package's position in the stock, since a scan has no time to fill a map. */
+  private readonly derivations: (Derivation | undefined)[];
+  /** Product lines, the lines that they verify, unmatched lines and those of departed packages. */
   private readonly otherLines = new Map<string, AuditLine>();
 
   /** Given the previous tally, a package's line is derived again only if its inputs changed. */
@@ -76,38 +77,38 @@ export class Tally {
     );
 
     const reusable = previous?.audit.id === audit.id ? previous : undefined;
-    for (const pkg of stock.packages) {
-      // A recount may be of a package that the first count found empty.
-      const isExpected =
-        pkg.status === 'active' ||
-        (pkg.status === 'depleted' && audit.kind === 'recount');
-      if (isExpected && this.covers(pkg))
-        this.derivePackage(pkg.id, pkg, reusable);
-    }
-    const productIds: string[] = [];
+    this.derivations = stock.packages.map((pkg, position) =>
+      this.derive(pkg, reusable?.derivations[position]),
+    );
     for (const [id, own] of this.standing.byLine) {
-      if (this.derivations.has(id)) continue;
+      if (stock.get(id)) continue;
       if (own.some(entry => entry.packageId))
-        this.derivePackage(id, stock.get(id), reusable);
+        this.otherLines.set(
+          id,
+          packageLine(audit.id, id, undefined, own, this.changesOf(id)),
+        );
       else if (!own[0]?.productId)
         this.otherLines.set(id, unmatchedLine(audit.id, id, own));
-      else if (own.some(isCount)) productIds.push(id);
+      else if (own.some(isCount)) this.deriveProduct(id);
     }
-    for (const id of productIds) this.deriveProduct(id, reusable);
 
     this.lines = [];
-    for (const [id, derived] of this.derivations) {
-      const line = this.otherLines.get(id) ?? derived.line;
+    for (const derived of this.derivations) {
+      if (!derived) continue;
+      const line = this.otherLines.get(derived.line.id) ?? derived.line;
       this.lines.push(line);
       if (line.state !== 'away') this.progress.total += 1;
       if (isCounted(line)) this.progress.counted += 1;
     }
     for (const line of this.otherLines.values())
-      if (!line.packageId) this.lines.push(line);
+      if (!line.bySku) this.lines.push(line);
   }
 
   line(id: string) {
-    return this.otherLines.get(id) ?? this.derivations.get(id)?.line;
+    return (
+      this.otherLines.get(id) ??
+      this.derivations[this.stock.positionOf(id) ?? -1]?.line
+    );
   }
 
   /** The line's package; for a product line, one that can lend its name and unit. */
@@ -147,34 +148,42 @@ export class Tally {
       );
   }
 
-  private derivePackage(
-    id: string,
-    pkg: Package | undefined,
-    previous?: Tally,
-  ) {
-    const entries = this.entriesOf(id);
-    const changes = this.changesOf(id);
-    const isEdited = this.edited.has(id);
-    let derived = previous?.derivations.get(id);
+  private derive(pkg: Package, previous: Derivation | undefined) {
+    const entries = this.entriesOf(pkg.id);
+    // A recount may be of a package that the first count found empty.
+    const isExpected =
+      pkg.status === 'active' ||
+      (pkg.status === 'depleted' && this.audit.kind === 'recount');
+    if (entries.length === 0 && !(isExpected && this.covers(pkg)))
+      return undefined;
+
+    const changes = this.changesOf(pkg.id);
+    const isEdited = this.edited.has(pkg.id);
     if (
-      !derived ||
-      derived.pkg !== pkg ||
-      derived.line.editedAfterFinish !== isEdited ||
-      !sameItems(derived.entries, entries) ||
-      !sameItems(derived.changes, changes)
-    ) {
-      const line = packageLine(this.audit.id, id, pkg, entries, changes);
-      line.editedAfterFinish = isEdited;
-      derived = { pkg, entries, changes, line };
-    }
-    this.derivations.set(id, derived);
-    return derived.line;
+      previous?.pkg === pkg &&
+      previous.line.editedAfterFinish === isEdited &&
+      sameItems(previous.entries, entries) &&
+      sameItems(previous.changes, changes)
+    )
+      return previous;
+    return this.deriveAfresh(pkg);
   }
 
-  private deriveProduct(id: string, previous?: Tally) {
+  private deriveAfresh(pkg: Package): Derivation {
+    const entries = this.entriesOf(pkg.id);
+    const changes = this.changesOf(pkg.id);
+    const line = packageLine(this.audit.id, pkg.id, pkg, entries, changes);
+    line.editedAfterFinish = this.edited.has(pkg.id);
+    return { pkg, entries, changes, line };
+  }
+
+  private deriveProduct(id: string) {
     const packages = this.packagesOfProduct(id);
-    const tagLines = packages.map(pkg =>
-      this.derivePackage(pkg.id, pkg, previous),
+    // A package that sold out during the audit has no line yet.
+    const tagLines = packages.map(
+      pkg =>
+        (this.derivations[this.stock.positionOf(pkg.id)!] ??=
+          this.deriveAfresh(pkg)).line,
     );
     const changes = packages.flatMap(pkg => this.changesOf(pkg.id));
     const line = productLine(

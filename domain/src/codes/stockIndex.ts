@@ -23,13 +23,13 @@ const hasSameKeys = (a: Package, b: Package | undefined) =>
 /** One location's packages, by every code that they answer to. */
 export class StockIndex {
   readonly packages: readonly Package[];
-  private readonly byId = new Map<string, Package>();
+  private readonly positions = new Map<string, number>();
   private readonly idsByKey: Partial<Record<KeyName, Map<string, string[]>>>;
 
   /** Given the previous index, a change of quantity or room keeps its code tables. */
   constructor(packages: readonly Package[], previous?: StockIndex) {
     this.packages = packages;
-    for (const pkg of packages) this.byId.set(pkg.id, pkg);
+    packages.forEach((pkg, position) => this.positions.set(pkg.id, position));
     this.idsByKey =
       previous?.packages.length === packages.length &&
       packages.every(pkg => hasSameKeys(pkg, previous.get(pkg.id)))
@@ -37,8 +37,14 @@ export class StockIndex {
         : {};
   }
 
+  /** Its index in `packages`. */
+  positionOf(id: string) {
+    return this.positions.get(id);
+  }
+
   get(id: string) {
-    return this.byId.get(id);
+    const position = this.positionOf(id);
+    return position === undefined ? undefined : this.packages[position];
   }
 
   withTag(tag: string): Package | undefined {
@@ -64,7 +70,7 @@ export class StockIndex {
 
   private find(name: KeyName, key: string) {
     const ids = (this.idsByKey[name] ??= this.tabulate(name)).get(key) ?? [];
-    return ids.flatMap(id => this.byId.get(id) ?? []);
+    return ids.flatMap(id => this.get(id) ?? []);
   }
 
   private tabulate(name: KeyName) {

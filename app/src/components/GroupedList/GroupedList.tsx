@@ -1,12 +1,16 @@
 import {
+  isValidElement,
+  memo,
   type ReactNode,
   type Ref,
   useDeferredValue,
   useImperativeHandle,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { shallowEqual } from 'react-redux';
 
 import { useFocused } from '@/hooks/useFocused';
 
@@ -48,25 +52,44 @@ type Entry<Item> = { section: ListSection<Item> } & (
   | { type: 'row'; item: Item; index: number }
 );
 
-function flatten<Item>(sections: readonly ListSection<Item>[]) {
+function flatten<Item>(sections: readonly ListSection<Item>[], limit: number) {
   const entries: Entry<Item>[] = [];
   for (const section of sections) {
     if (section.data.length === 0) continue;
     entries.push({ type: 'header', section });
-    section.data.forEach((item, index) =>
-      entries.push({ type: 'row', section, item, index }),
-    );
+    section.data
+      .slice(0, limit)
+      .forEach((item, index) =>
+        entries.push({ type: 'row', section, item, index }),
+      );
     entries.push({ type: 'footer', section });
   }
-  return entries;
+  return entries.slice(0, limit);
 }
 
 const DRAW_DISTANCE = 250;
+/** Placing thousands of rows waits until someone scrolls this far. */
+const FIRST_ENTRIES = 80;
 
 const typeOf = (entry: { type: string }) => entry.type;
 
 // A row added on top, such as the latest scan, must push the others down.
 const keepOffset = { disabled: true };
+
+const isSameElement = (a: ReactNode, b: ReactNode) =>
+  isValidElement(a) &&
+  isValidElement(b) &&
+  a.type === b.type &&
+  shallowEqual(a.props, b.props);
+
+/** A row that only moves down the list is not rendered again. */
+const RowCard = memo(
+  Card,
+  (a, b) =>
+    a.isFirst === b.isFirst &&
+    a.isLast === b.isLast &&
+    isSameElement(a.children, b.children),
+);
 
 function List<Item>({
   sections,
@@ -79,7 +102,8 @@ function List<Item>({
   onEndReached,
   ref,
 }: GroupedListProps<Item>) {
-  const entries = useMemo(() => flatten(sections), [sections]);
+  const [limit, setLimit] = useState(FIRST_ENTRIES);
+  const entries = useMemo(() => flatten(sections, limit), [sections, limit]);
   // Rows beyond the screen's edge wait until those on it are showing.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const list = useRef<FlashListRef<Entry<Item>>>(null);
@@ -97,12 +121,12 @@ function List<Item>({
         return <GroupFooter text={footer} />;
       case 'row':
         return (
-          <Card
+          <RowCard
             isFirst={entry.index === 0}
             isLast={entry.index === data.length - 1}
           >
             {renderRow(entry.item)}
-          </Card>
+          </RowCard>
         );
     }
   }
@@ -120,7 +144,10 @@ function List<Item>({
       ListHeaderComponent={<>{header}</>}
       ListFooterComponent={<>{footer}</>}
       ListEmptyComponent={<Group loading={loading} empty={empty} />}
-      onEndReached={onEndReached}
+      onEndReached={
+        entries.length === limit ? () => setLimit(Infinity) : onEndReached
+      }
+      onEndReachedThreshold={1}
       maintainVisibleContentPosition={keepOffset}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

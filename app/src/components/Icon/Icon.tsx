@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 
 import { type Tone, toneColor, useColors } from '@/theme';
@@ -15,7 +16,12 @@ export interface IconProps {
 }
 
 /** Always decoration: the control around it carries the label. */
-export function Icon({ name, size = 22, tone = 'default', color }: IconProps) {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  tone = 'default',
+  color,
+}: IconProps) {
   const colors = useColors();
   return (
     <MaterialDesignIcons
@@ -26,7 +32,7 @@ export function Icon({ name, size = 22, tone = 'default', color }: IconProps) {
       style={{ width: size, height: size, lineHeight: size }}
     />
   );
-}
+});
 
 /** So that a message's tone never rests on colour alone. */
 export const toneIcons: Partial<Record<Tone, IconName>> = {

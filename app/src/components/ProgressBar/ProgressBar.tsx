@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, type Tone, toneColor, useColors } from '@/theme';
@@ -10,7 +11,7 @@ export interface ProgressBarProps {
   tone?: Tone;
 }
 
-export function ProgressBar({
+export const ProgressBar = memo(function ProgressBar({
   label,
   value,
   total = 1,
@@ -36,7 +37,7 @@ export function ProgressBar({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { height: 6, borderRadius: radius.pill, overflow: 'hidden' },

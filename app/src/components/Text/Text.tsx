@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -17,7 +18,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'default',
   align,
@@ -31,4 +32,4 @@ export function Text({
       style={[typography[variant], { color, textAlign: align }, style]}
     />
   );
-}
+});

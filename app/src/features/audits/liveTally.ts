@@ -6,7 +6,7 @@ import {
   Tally,
 } from '@dispensary/domain';
 
-import type { Table } from '@/data';
+import { type Change, type Table } from '@/data';
 import { Signal } from '@/data/Signal';
 
 import { stockIndexOf } from './hooks/useStockIndex';
@@ -17,24 +17,49 @@ interface Sources {
   counts: Table<CountEntry>;
 }
 
+/** The server's copy of an entry that this device made changes no line, unless it was matched or dated anew. */
+const isNews = ({ before, after }: Change<CountEntry>) =>
+  (['kind', 'packageId', 'productId', 'auditId', 'countedAt'] as const).some(
+    key => before?.[key] !== after?.[key],
+  );
+
 /** An audit's tally over the device copy, worked out again only when read after a change. */
 function createLiveTally(
   auditId: string,
   { audits, packages, counts }: Sources,
 ) {
-  const changesArrived = new Signal();
+  const changed = new Signal();
   let changes: readonly StockChange[] = [];
+  let entries = counts.all().filter(entry => entry.auditId === auditId);
   let inputs: unknown[] = [];
   let tally: Tally | undefined;
 
+  const close = counts.subscribe(all => {
+    const news = all.filter(
+      change =>
+        isNews(change) &&
+        [change.before?.auditId, change.after?.auditId].includes(auditId),
+    );
+    if (news.length === 0) return;
+    const replaced = new Set(news.flatMap(({ before }) => before?.id ?? []));
+    const kept =
+      replaced.size > 0
+        ? entries.filter(({ id }) => !replaced.has(id))
+        : entries;
+    entries = kept.concat(
+      news.flatMap(({ after }) => (after?.auditId === auditId ? after : [])),
+    );
+    changed.emit();
+  });
+
   return {
+    close,
     read() {
       const audit = audits.get(auditId);
       if (!audit) return undefined;
-      const latest = [audit, packages.all(), counts.all(), changes];
+      const latest = [audit, packages.all(), entries, changes];
       if (latest.some((input, index) => input !== inputs[index])) {
         inputs = latest;
-        const entries = counts.all().filter(entry => entry.auditId === auditId);
         tally = new Tally(
           { audit, stock: stockIndexOf(packages), entries, changes },
           tally,
@@ -46,10 +71,10 @@ function createLiveTally(
       // The ledger only grows, so as many changes are the same changes.
       if (latest.length === changes.length) return;
       changes = latest;
-      changesArrived.emit();
+      changed.emit();
     },
     subscribe(listener: () => void) {
-      const stops = [audits, packages, counts, changesArrived].map(source =>
+      const stops = [audits, packages, changed].map(source =>
         source.subscribe(listener),
       );
       return () => stops.forEach(stop => stop());
@@ -66,7 +91,10 @@ export function liveTallyOf(auditId: string, sources: Sources) {
   const tallies = shared.get(sources.audits) ?? new Map<string, LiveTally>();
   const live = tallies.get(auditId) ?? createLiveTally(auditId, sources);
   shared.set(sources.audits, tallies.set(auditId, live));
-  for (const id of tallies.keys())
-    if (sources.audits.get(id)?.status !== 'open') tallies.delete(id);
+  for (const [id, other] of tallies) {
+    if (id === auditId || sources.audits.get(id)?.status === 'open') continue;
+    other.close();
+    tallies.delete(id);
+  }
   return live;
 }

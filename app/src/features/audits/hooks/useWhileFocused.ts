@@ -1,12 +1,20 @@
-import { useSyncExternalStore } from 'react';
-import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useReducer } from 'react';
 
-const neverChanges = () => () => {};
+import { useFocused } from '@/hooks/useFocused';
 
-/** Follows a store only while the screen shows, so that hidden screens do not slow a scan. */
+/**
+ * Follows a store only while the screen shows, so that hidden screens do not slow a scan.
+ * Unlike useSyncExternalStore, it lets a scan's line and its feedback share one render.
+ */
 export function useWhileFocused<Value>(
   subscribe: (listener: () => void) => () => void,
   read: () => Value,
 ) {
-  return useSyncExternalStore(useIsFocused() ? subscribe : neverChanges, read);
+  const isFocused = useFocused();
+  const [, render] = useReducer(renders => renders + 1, 0);
+  useLayoutEffect(
+    () => (isFocused ? subscribe(render) : undefined),
+    [isFocused, subscribe],
+  );
+  return read();
 }

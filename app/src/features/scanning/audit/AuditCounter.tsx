@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
 import {
@@ -27,7 +27,10 @@ interface Props {
   packageId?: string;
 }
 
-export function AuditCounter({ count, packageId }: Props) {
+export const AuditCounter = memo(function AuditCounter({
+  count,
+  packageId,
+}: Props) {
   const { tally, current, record } = count;
   const userId = useUser().id;
   const sortedStock = useSortedStock();
@@ -55,6 +58,26 @@ export function AuditCounter({ count, packageId }: Props) {
         toast(error.message, { tone: 'danger' }),
       );
     }, [current, record, userId]),
+  );
+
+  // The line in hand is drawn first, and the list follows.
+  const { lastEntryId } = scanning;
+  const list = useDeferredValue(
+    useMemo(
+      () => (
+        <>
+          <Progress tally={tally} />
+          <LineList
+            tally={tally}
+            blind={blind}
+            selectedId={line?.id}
+            lastEntryId={lastEntryId}
+            onSelect={select}
+          />
+        </>
+      ),
+      [tally, blind, line?.id, lastEntryId, select],
+    ),
   );
 
   async function finish() {
@@ -96,14 +119,7 @@ export function AuditCounter({ count, packageId }: Props) {
         )
       }
     >
-      <Progress tally={tally} />
-      <LineList
-        tally={tally}
-        blind={blind}
-        selectedId={line?.id}
-        lastEntryId={scanning.lastEntryId}
-        onSelect={select}
-      />
+      {list}
     </ScanPanel>
   );
-}
+});

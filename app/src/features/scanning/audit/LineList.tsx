@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Tally } from '@dispensary/domain';
@@ -19,12 +19,16 @@ import { useScannerInputs } from '../components/ScannerContext';
 import { LineRow } from './LineRow';
 import { type LineFilter, listLines } from './listLines';
 
+const FIRST_LINES = 60;
+
 const FILTERS: { value: LineFilter; label: string }[] = [
   { value: 'all', label: 'All' },
   { value: 'remaining', label: 'To do' },
   { value: 'counted', label: 'Done' },
   { value: 'flagged', label: 'Flagged' },
 ];
+
+const Filters = memo(Segmented<LineFilter>);
 
 const EMPTY_TITLES: Record<LineFilter, string> = {
   all: 'No stock is booked here',
@@ -54,14 +58,19 @@ export function LineList({
   const sortedStock = useSortedStock();
   const [filter, setFilter] = useState<LineFilter>('all');
   const [query, setQuery] = useState<string>();
+  // Each entry returns the list to its top, and so to its first lines.
+  const [scrolled, setScrolled] = useState<{ since?: string }>();
+  const limit =
+    scrolled && scrolled.since === lastEntryId ? Infinity : FIRST_LINES;
   const lines = useMemo(
     () =>
       listLines(tally, sortedStock, {
         filter: query ? 'all' : filter,
         query: query ?? '',
         blind,
+        limit,
       }),
-    [tally, sortedStock, filter, query, blind],
+    [tally, sortedStock, filter, query, blind, limit],
   );
 
   const list = useRef<GroupedListHandle>(null);
@@ -77,7 +86,7 @@ export function LineList({
       <View style={styles.tools}>
         <Padded style={styles.fill}>
           {query === undefined ? (
-            <Segmented
+            <Filters
               label="Show"
               options={FILTERS}
               value={filter}
@@ -113,6 +122,9 @@ export function LineList({
       <GroupedList
         ref={list}
         sections={[{ key: 'lines', data: lines }]}
+        onEndReached={() =>
+          lines.length === limit && setScrolled({ since: lastEntryId })
+        }
         keyOf={line => line.id}
         renderRow={line => (
           <LineRow

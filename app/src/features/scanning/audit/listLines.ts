@@ -13,6 +13,7 @@ export interface LineView {
   filter: LineFilter;
   query: string;
   blind: boolean;
+  limit: number;
 }
 
 function isFlagged(line: AuditLine, blind: boolean) {
@@ -39,11 +40,24 @@ function latestFirst(
   return (a ?? '') < (b ?? '') ? 1 : -1;
 }
 
+/** Drops older lines as it goes, so that a scan need not sort thousands. */
+function latest(lines: AuditLine[], limit: number) {
+  let kept: AuditLine[] = [];
+  let oldest: AuditLine | undefined;
+  for (const line of lines) {
+    if (oldest && latestFirst(line, oldest) >= 0) continue;
+    if (kept.push(line) < 2 * limit) continue;
+    kept = kept.sort(latestFirst).slice(0, limit);
+    oldest = kept.at(-1);
+  }
+  return kept.sort(latestFirst).slice(0, limit);
+}
+
 /** Lines that someone touched, latest first, then the rest in the order of `sortedStock`. */
 export function listLines(
   tally: Tally,
   sortedStock: readonly Package[],
-  { filter, query, blind }: LineView,
+  { filter, query, blind, limit }: LineView,
 ) {
   const code = query.trim().toUpperCase();
   const found = searchPackages(sortedStock, query);
@@ -56,10 +70,14 @@ export function listLines(
     foundIds.has(line.id) ||
     (line.unmatched && line.scannedCode.toUpperCase().includes(code));
 
-  const lines = tally.lines
-    .filter(line => line.lastEntryAt && passes(line) && isFound(line))
-    .sort(latestFirst);
+  const lines = latest(
+    tally.lines.filter(
+      line => line.lastEntryAt && passes(line) && isFound(line),
+    ),
+    limit,
+  );
   for (const pkg of found) {
+    if (lines.length >= limit) break;
     const line = tally.line(pkg.id);
     if (line && !line.lastEntryAt && passes(line)) lines.push(line);
   }
