@@ -16,6 +16,7 @@ import {
   press,
   tab,
 } from './support/forms';
+import { sees } from './support/review';
 
 const CODE = /^\w{4}-\w{4}-\w{4}$/;
 
@@ -41,9 +42,7 @@ test('acceptance check 1: an admin stocks an empty organization', async ({
   await expect(button(page, 'Product Mint Gummies')).toBeVisible();
   await fill(page, { Quantity: '1.5' });
   await press(page, 'Save');
-  await expect(
-    page.getByText('Quantity must be a whole number of units'),
-  ).toBeVisible();
+  await sees(page, 'Quantity must be a whole number of units');
   await checkScreen(page, 'package-form');
   await fill(page, { Quantity: '10' });
   await press(page, 'Save', 'Rooms');
@@ -70,9 +69,7 @@ test('the first-run code creates the organization and leads on to its first stor
       Password: 'a long password',
     });
     await press(page, 'Create organization');
-    await expect(
-      page.getByText('Code is wrong, already used or expired'),
-    ).toBeVisible();
+    await sees(page, 'Code is wrong, already used or expired');
     await checkScreen(page, 'first-run');
     await fill(page, { Code: code.toLowerCase() });
     await press(page, 'Create organization');
@@ -82,7 +79,7 @@ test('the first-run code creates the organization and leads on to its first stor
     await page.reload();
     await fill(page, { 'Room name': 'Vault' });
     await press(page, 'Continue', 'Do this later');
-    await expect(page.getByText('No stock here yet')).toBeVisible();
+    await sees(page, 'No stock here yet');
     await checkScreen(page, 'home-empty');
     await page.close();
   } finally {
@@ -142,15 +139,13 @@ test('a room with stock and the last admin cannot be deactivated', async ({
   await store.addPackage();
   const page = await openAs(store.admin);
   await press(page, 'Admin', 'Rooms', 'Vault', 'Deactivate', 'Deactivate');
-  await expect(
-    page.getByText('Vault cannot be deactivated: it has 1 stocked package'),
-  ).toBeVisible();
+  await sees(page, 'Vault cannot be deactivated: it has 1 stocked package');
   await press(page, 'Cancel', 'Floor', 'Deactivate');
   await checkScreen(page, 'confirm');
   await press(page, 'Deactivate');
   await expect(page.getByText('Deactivated', { exact: true })).toBeVisible();
   await press(page, 'Back', 'Users', 'Test admin', 'Deactivate', 'Deactivate');
-  await expect(page.getByText('Test admin is the last admin')).toBeVisible();
+  await sees(page, 'Test admin is the last admin');
 });
 
 test('locations, products and packages are edited, but never a quantity', async ({
@@ -211,7 +206,7 @@ test('Settings changes the profile, password and location, and signs out', async
     'New password': 'a long password',
   });
   await press(page, 'Save');
-  await expect(page.getByText('Current password is wrong')).toBeVisible();
+  await sees(page, 'Current password is wrong');
   await fill(page, { 'Current password': PASSWORD });
   await press(page, 'Save', 'Location', 'North');
   await expect(heading(page, 'North')).toBeVisible();

@@ -1,5 +1,6 @@
 import { shopFloor } from '../server/test/shopFloor';
 import { button, checkScreen, expect, test } from './support/fixtures';
+import { sees } from './support/review';
 import {
   openScanAudit,
   startAudit,
@@ -22,9 +23,7 @@ test('acceptance check 3: with the threshold at 2, a count of 8 is approved auto
   await button(page, 'Edit rules').click();
   await page.getByLabel('Approve a difference of up to').fill('2');
   await button(page, 'Save').click();
-  await expect(
-    page.getByText('Approve a difference of up to 2 units or grams.'),
-  ).toBeVisible();
+  await sees(page, 'Approve a difference of up to 2 units or grams.');
 
   await openScanAudit(page, await startAudit(store));
   await typeCode(page, pkg.tag);
@@ -79,7 +78,7 @@ test('rules are previewed, overridden for a location and kept on record', async 
     .getByRole('switch', { name: 'Pushing to the regulator is required' })
     .click();
   await button(page, 'Save').click();
-  await expect(page.getByText('Hold when the reason is theft.')).toBeVisible();
+  await sees(page, 'Hold when the reason is theft.');
 
   await button(page, /^Main/).click();
   await page.getByLabel('Alert on a loss of more than').fill('5');

@@ -92,11 +92,13 @@ test('acceptance check 5: approve and push goes from queued to pushed, with its 
   await expect(shown(page, 'Two digits swapped')).toBeVisible();
   await checkScreen(page, 'approvals');
 
-  regulator.setMode('throttle');
+  let letRegulatorAnswer;
+  const held = new Promise(resolve => (letRegulatorAnswer = resolve));
+  regulator.onCall = () => held;
   await button(page, 'Approve and push to regulator: Mango Gummies').click();
   await list(page, 'To push 1').click();
   await button(page, /^Mango Gummies.*Queued/).click();
-  regulator.setMode('ok');
+  letRegulatorAnswer();
 
   await expect(
     shown(page, 'Pushed −2 to Metrc stand-in').locator('..'),

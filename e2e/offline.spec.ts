@@ -2,6 +2,7 @@ import { expireSessionsOf } from '../simulation/support/sessions';
 import { code128 } from './support/camera';
 import { button, checkScreen, expect, signIn } from './support/fixtures';
 import { openLink } from './support/link';
+import { sees } from './support/review';
 import {
   auditLine,
   cameraTest,
@@ -84,7 +85,7 @@ test('acceptance check 10: a count made in airplane mode syncs on reconnecting',
 
   await button(phone, 'Finish').click();
   await expect(button(phone, 'Submit')).toBeDisabled();
-  await expect(phone.getByText('This needs a connection')).toBeVisible();
+  await sees(phone, 'This needs a connection');
   await expectCounts(store, audit, {});
 
   await airplaneMode(false);
@@ -141,7 +142,7 @@ test('acceptance check 10: with an expired token, and another person using the p
   await count(phone, pkg, 8);
   await expireSessionsOf(server, store.associate);
   await airplaneMode(false);
-  await expect(phone.getByText('Your session has ended')).toBeVisible();
+  await sees(phone, 'Your session has ended');
   await checkScreen(phone, 'session-ended');
 
   await signInAgain(phone, store.manager);
@@ -222,7 +223,7 @@ test('full storage is reported at the scan that was not saved', async ({
       .getByRole('alert')
       .filter({ hasText: 'Your last change was not saved' }),
   ).toBeVisible();
-  await expect(phone.getByText('1 of 2 counted')).toBeVisible();
+  await sees(phone, '1 of 2 counted');
   await expect(codeField(phone)).toBeEditable();
   await checkScreen(phone, 'storage-full');
 });
@@ -252,7 +253,7 @@ test('refused work is shown with the server’s message, to retry or discard', a
   await button(page, `Discard: Scan of ${other.sku}`).click();
   await button(page.getByRole('alertdialog'), 'Discard').click();
   await button(page, `Retry: Scan of ${pkg.sku}`).click();
-  await expect(page.getByText('Nothing is waiting to be sent')).toBeVisible();
+  await sees(page, 'Nothing is waiting to be sent');
   await expectCounts(store, audit, { [pkg.id]: 2 });
 
   const request = page.waitForRequest('**/api/sync*');

@@ -47,7 +47,7 @@ test('acceptance check 7: an unknown code shows a toast and adds an unmatched li
 }) => {
   const { page, saved } = await begin([{}]);
   await typeCode(page, 'NOPE-123');
-  await expect(page.getByText('Not found at this location')).toBeVisible();
+  await sees(page, 'Not found at this location');
   await expect(auditLine(page, 'NOPE-123')).toContainText('Unmatched');
   await saved({ 'NOPE-123': 1 });
 });
@@ -67,7 +67,7 @@ test('a matching shelf takes one tap, a second scan finds the same line, and und
   await sees(page, '1 of 2 counted');
 
   await scanWithKeyboard(page, [pkg.tag]);
-  await expect(page.getByText('Already scanned')).toBeVisible();
+  await sees(page, 'Already scanned');
   await expect(auditLine(page, 'Gummies')).toHaveCount(1);
   await button(page, 'One fewer').click();
   await saved({ [pkg.id]: 9 });
@@ -338,7 +338,7 @@ test('teammates see who counted what, and a conflict as it happens', async ({
     packages: [pkg],
   } = await begin([{ name: 'Gummies', quantity: 50 }]);
   const other = await openScanAudit(await openAs(store.manager), audit);
-  await expect(page.getByText('With Test manager')).toBeVisible();
+  await sees(page, 'With Test manager');
   await typeCode(other, pkg.tag);
   await typeQuantity(other, '30');
   await expect(auditLine(page, 'Gummies')).toContainText(

@@ -3,6 +3,7 @@ import { formatRetailId } from '@dispensary/domain';
 import { code128, qrCode, upcA } from './support/camera';
 import { button, checkScreen, DESK, expect } from './support/fixtures';
 import { picker } from './support/forms';
+import { sees } from './support/review';
 import {
   auditLine,
   cameraTest as test,
@@ -61,7 +62,7 @@ test('acceptance check 11: with the camera denied, the manual field works', asyn
     audit,
   );
 
-  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await sees(page, 'Camera access is off');
   await checkScreen(page, 'scan-audit-denied');
   await typeCode(page, pkg.tag.toLowerCase());
   await typeQuantity(page, '8');
@@ -198,5 +199,5 @@ test('the camera reads on its first use, with no connection', async ({
   await page.context().setOffline(true);
   await button(page, /^Scan$/).click();
   await expect(page.getByRole('group', { name: 'Quantity: 10' })).toBeVisible();
-  await expect(page.getByText('History needs a connection')).toBeVisible();
+  await sees(page, 'History needs a connection');
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addTestStore, createTestOrganization } from '../server/test/testStore';
 import { button, checkScreen, expect, signIn, test } from './support/fixtures';
+import { sees } from './support/review';
 import { startAudit } from './support/scanning';
 
 const heading = (page, name) =>
@@ -14,12 +15,12 @@ test('Sign in shows its errors inline, then leads through the Location Picker to
   await addTestStore(store, 'North');
   const page = await newDevice();
   await signIn(page, store.admin.user.email, 'not-the-password');
-  await expect(page.getByText('Wrong email or password')).toBeVisible();
+  await sees(page, 'Wrong email or password');
   await checkScreen(page, 'sign-in');
 
   await page.context().setOffline(true);
   await signIn(page, store.admin.user.email);
-  await expect(page.getByText('No connection')).toBeVisible();
+  await sees(page, 'No connection');
 
   await page.context().setOffline(false);
   await signIn(page, store.admin.user.email);
@@ -47,7 +48,7 @@ test('losing a location leaves it at once', async ({ store, openAs }) => {
   const setLocations = locationIds =>
     store.admin.patch(`/users/${store.associate.user.id}`, { locationIds });
   await setLocations([]);
-  await expect(page.getByText('Ask your admin to add you')).toBeVisible();
+  await sees(page, 'Ask your admin to add you');
 
   await setLocations([store.locationId]);
   await page.reload();

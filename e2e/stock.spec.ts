@@ -1,4 +1,5 @@
 import { button, checkScreen, DESK, expect, test } from './support/fixtures';
+import { sees } from './support/review';
 import {
   expectCounts,
   inHand,
@@ -58,8 +59,8 @@ test('a package shows its history as old → new, live', async ({
     fromRoomId: store.vault.id,
     toRoomId: store.floor.id,
   });
-  await expect(page.getByText('10 → 7')).toBeVisible();
-  await expect(page.getByText('Vault → Floor')).toBeVisible();
+  await sees(page, '10 → 7');
+  await sees(page, 'Vault → Floor');
   await checkScreen(page, 'package');
 
   await page.reload();
@@ -81,10 +82,10 @@ test('the Scan button looks up a tag, a shared SKU and an unknown code', async (
 
   await typeCode(sheet, pkg.tag);
   await expect(fact(sheet, 'Quantity: 10')).toBeVisible();
-  await expect(sheet.getByText('0 → 10')).toBeVisible();
+  await sees(sheet, '0 → 10');
   await checkScreen(page, 'look-up');
   await typeCode(sheet, 'NOPE-1');
-  await expect(sheet.getByText('No package here has this code')).toBeVisible();
+  await sees(sheet, 'No package here has this code');
   await typeCode(sheet, 'gum-10');
   await expect(button(sheet, 'Gummies')).toHaveCount(2);
   await button(sheet, pkg.tag).click();
@@ -100,7 +101,7 @@ test('a look-up over an audit counts nothing', async ({ store, openAs }) => {
   );
   await button(page, /^Scan$/).click();
   const sheet = page.getByRole('dialog', { name: 'Look up' });
-  await expect(sheet.getByText('Scan any label')).toBeVisible();
+  await sees(sheet, 'Scan any label');
   await scanWithKeyboard(page, ['GUM-10', 'GUM-10']);
   await expect(fact(sheet, 'Quantity: 10')).toBeVisible();
 
