@@ -8,13 +8,16 @@ import { sees } from './support/review';
 import { inHand, WITH_CAMERA } from './support/scanning';
 
 test('the demo has a count to finish, and a stand-in that fails on demand', async ({
+  api,
   openDemo,
   film,
 }) => {
   await film([{ barcodes: [code128(STAGED.sheetFlower.tag)], seconds: 1 }]);
   const page = await openDemo('manager', WITH_CAMERA);
   await checkScreen(page, 'demo-home');
-  await press(page, 'Audits');
+  await press(page, 'Approvals');
+  await checkScreen(page, 'demo-approvals');
+  await press(page, 'Back', 'Audits');
   await button(page, /^Sales Floor.*Open/).click();
   await expect(inHand(page)).toContainText('Blue Dream 3.5 g');
   await checkScreen(page, 'demo-scan');
@@ -30,7 +33,7 @@ test('the demo has a count to finish, and a stand-in that fails on demand', asyn
 
   await tab(page, 'Home').click();
   await press(page, 'Approvals');
-  await checkScreen(page, 'demo-approvals');
   await button(page, 'Approve and push to regulator').first().click();
   await sees(page, 'Failed 1');
+  await api.put('/demo/regulator', { mode: 'ok' });
 });

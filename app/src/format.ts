@@ -31,3 +31,6 @@ export const formatDateTime = (at: string) =>
 /** "5 minutes ago". A server clock that runs ahead gives "just now". */
 export const formatAgo = (at: string) =>
   dayjs().diff(at, 'minute') < 1 ? 'just now' : dayjs(at).fromNow();
+
+export const joinDetails = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');

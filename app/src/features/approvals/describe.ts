@@ -21,9 +21,6 @@ export const formatFinding = (
 ) =>
   `${formatQuantity(expectedQty, unit)} → ${formatQuantity(countedQty, unit)}`;
 
-export const joinDetails = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
-
 /** The package and its difference, as a row shows them. */
 export function differenceRow({
   productName,

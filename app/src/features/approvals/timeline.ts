@@ -18,9 +18,7 @@ import {
 } from '@dispensary/domain';
 
 import type { RowProps } from '@/components';
-import { formatDateTime } from '@/format';
-
-import { joinDetails } from './describe';
+import { formatDateTime, joinDetails } from '@/format';
 
 export interface Moment extends Pick<
   RowProps,

@@ -6,10 +6,6 @@ import {
   type UnitOfMeasure,
 } from '@dispensary/domain';
 
-export const joinDetails = (
-  ...details: (string | false | null | undefined)[]
-) => details.filter(Boolean).join(' · ');
-
 export const counterNames = (parts: CountPart[]) =>
   unique(parts.flatMap(part => part.counters.map(({ name }) => name))).join(
     ', ',

@@ -10,9 +10,10 @@ import {
 
 import { Group, type GroupProps, Row } from '@/components';
 import { useApiMutation, useConnection, useRecords, useUser } from '@/data';
+import { joinDetails } from '@/format';
 import { navigate } from '@/navigation';
 
-import { describeDeadline, differenceRow, joinDetails } from '../describe';
+import { describeDeadline, differenceRow } from '../describe';
 import { LISTS } from '../lists';
 import { NoticeModal } from './NoticeModal';
 

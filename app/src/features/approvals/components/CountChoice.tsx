@@ -10,9 +10,9 @@ import {
 import { Button, confirm, Group, Row } from '@/components';
 import { useApiMutation, useConnection } from '@/data';
 import { RefusalText } from '@/features/sync';
-import { formatDateTime } from '@/format';
+import { formatDateTime, joinDetails } from '@/format';
 
-import { formatFinding, joinDetails } from '../describe';
+import { formatFinding } from '../describe';
 
 /** A2: counts that disagree, for an approver to choose between. */
 export function CountChoice({ discrepancy }: { discrepancy: Discrepancy }) {

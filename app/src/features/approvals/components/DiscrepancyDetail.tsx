@@ -12,11 +12,11 @@ import { Group, Row } from '@/components';
 import { useApiQuery, useRecord, useUser } from '@/data';
 import { PushBlock } from '@/features/regulator';
 import { QueryState } from '@/features/sync';
-import { formatDateTime } from '@/format';
+import { formatDateTime, joinDetails } from '@/format';
 import { navigate } from '@/navigation';
 
 import type { Decision } from '../decisions';
-import { differenceRow, joinDetails, statusBadge } from '../describe';
+import { differenceRow, statusBadge } from '../describe';
 import type { Decider } from '../hooks/useDecider';
 import { timelineOf } from '../timeline';
 import { CountChoice } from './CountChoice';

@@ -7,13 +7,9 @@ import {
 } from '@dispensary/domain';
 
 import { Badge, Button, Row, type RowProps, Text } from '@/components';
+import { joinDetails } from '@/format';
 
-import {
-  differenceRow,
-  formatFinding,
-  joinDetails,
-  statusBadge,
-} from '../describe';
+import { differenceRow, formatFinding, statusBadge } from '../describe';
 import type { Decider } from '../hooks/useDecider';
 import { DecisionButtons } from './DecisionButtons';
 

@@ -9,9 +9,7 @@ import {
 } from '@dispensary/domain';
 
 import { useRecords } from '@/data';
-import { formatDateTime } from '@/format';
-
-import { joinDetails } from '../describe';
+import { formatDateTime, joinDetails } from '@/format';
 
 /** Names the audit or transfer that a discrepancy came from. */
 export function useSourceTitle() {

@@ -8,12 +8,11 @@ import {
 } from '@dispensary/domain';
 
 import { type IconName, Row } from '@/components';
-import { formatDateTime } from '@/format';
+import { formatDateTime, joinDetails } from '@/format';
 
 import { useAuditCount } from '../hooks/useAuditCount';
 import { useAuditTitle } from '../hooks/useAuditTitle';
 import { openAudit } from '../openAudit';
-import { joinDetails } from '../wording';
 
 const ICONS: Record<AuditKind, IconName> = {
   location: 'location',

@@ -6,9 +6,9 @@ import {
 
 import { Row } from '@/components';
 import { useRoomName } from '@/features/stock/hooks/useRoomName';
-import { formatDateTime } from '@/format';
+import { formatDateTime, joinDetails } from '@/format';
 
-import { counterNames, joinDetails } from '../wording';
+import { counterNames } from '../wording';
 
 const METHODS = {
   total: 'Entered',

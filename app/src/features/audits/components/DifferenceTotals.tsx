@@ -8,8 +8,7 @@ import {
 } from '@dispensary/domain';
 
 import { Row } from '@/components';
-
-import { joinDetails } from '../wording';
+import { joinDetails } from '@/format';
 
 const SIDES = [
   { side: 'short', label: 'Short', tone: 'danger' },

@@ -17,14 +17,13 @@ import { Banner, Button, Group, Row, Screen } from '@/components';
 import { useApiQuery, useRecords } from '@/data';
 import { differenceRow } from '@/features/approvals/describe';
 import { QueryState } from '@/features/sync';
-import { formatDate } from '@/format';
+import { formatDate, joinDetails } from '@/format';
 import { useSelection } from '@/hooks/useSelection';
 
 import { FoldedList } from '../components/FoldedList';
 import { StartAuditButton } from '../components/StartAuditButton';
 import { useAuditTitle } from '../hooks/useAuditTitle';
 import { useLineSearch } from '../hooks/useLineSearch';
-import { joinDetails } from '../wording';
 import { ResultRow } from './ResultRow';
 import { ResultSheet } from './ResultSheet';
 import { ResultSummary } from './ResultSummary';

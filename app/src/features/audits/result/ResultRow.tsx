@@ -9,12 +9,12 @@ import {
 } from '@dispensary/domain';
 
 import { Row, type RowProps } from '@/components';
+import { joinDetails } from '@/format';
 
 import {
   counterNames,
   deltaTone,
   describeFigures,
-  joinDetails,
   lineBadge,
 } from '../wording';
 

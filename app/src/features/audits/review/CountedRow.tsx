@@ -8,13 +8,9 @@ import {
 } from '@dispensary/domain';
 
 import type { RowProps } from '@/components';
+import { joinDetails } from '@/format';
 
-import {
-  counterNames,
-  deltaTone,
-  describeFigures,
-  joinDetails,
-} from '../wording';
+import { counterNames, deltaTone, describeFigures } from '../wording';
 import { identityOf, LineRow } from './LineRow';
 import type { LineProps } from './reviewActions';
 

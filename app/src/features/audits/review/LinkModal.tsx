@@ -4,8 +4,8 @@ import { sortPackages } from '@dispensary/domain';
 
 import { ChoiceModal } from '@/components';
 import { useRoomName } from '@/features/stock/hooks/useRoomName';
+import { joinDetails } from '@/format';
 
-import { joinDetails } from '../wording';
 import type { LineProps } from './reviewActions';
 
 /** C8: asks which package an unmatched code belongs to. */

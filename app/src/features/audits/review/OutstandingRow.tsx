@@ -1,8 +1,8 @@
 import { entryDrafts, formatQuantity, roomsHolding } from '@dispensary/domain';
 
 import { useRoomName } from '@/features/stock/hooks/useRoomName';
+import { joinDetails } from '@/format';
 
-import { joinDetails } from '../wording';
 import { LineRow } from './LineRow';
 import type { LineProps } from './reviewActions';
 

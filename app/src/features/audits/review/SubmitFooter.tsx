@@ -8,8 +8,8 @@ import {
 import { Button, Text } from '@/components';
 import { useConnection } from '@/data';
 import { RefusalText } from '@/features/sync';
+import { joinDetails } from '@/format';
 
-import { joinDetails } from '../wording';
 import type { useSubmit } from './useSubmit';
 
 export function SubmitFooter({

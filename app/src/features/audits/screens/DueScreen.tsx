@@ -10,12 +10,11 @@ import { Group, GroupedList, Row, Screen } from '@/components';
 import { useCopyState, useLocation, useUser } from '@/data';
 import { useRoomName } from '@/features/stock/hooks/useRoomName';
 import { QueryState } from '@/features/sync';
-import { formatAgo } from '@/format';
+import { formatAgo, joinDetails } from '@/format';
 import { navigate } from '@/navigation';
 
 import { CoverageCell } from '../components/CoverageCell';
 import { useCycleCount } from '../hooks/useCycleCount';
-import { joinDetails } from '../wording';
 
 function DueRow({ pkg, lossCount, overdue }: DuePackage) {
   const roomName = useRoomName();

@@ -2,6 +2,7 @@ import { AUDIT_STATUS_LABELS, auditTitle, indexById } from '@dispensary/domain';
 
 import { Group, Row } from '@/components';
 import { useRecords } from '@/data';
+import { openAudit } from '@/features/audits/openAudit';
 import { formatDateTime } from '@/format';
 import { navigate } from '@/navigation';
 
@@ -30,7 +31,7 @@ export function RecentAudits() {
           label={auditTitle(audit, rooms.get(audit.roomId ?? '')?.name)}
           detail={formatDateTime(audit.startedAt)}
           value={AUDIT_STATUS_LABELS[audit.status]}
-          onPress={() => navigate('Audits')}
+          onPress={() => openAudit(audit)}
         />
       ))}
     </Group>

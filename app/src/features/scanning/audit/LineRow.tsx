@@ -7,6 +7,7 @@ import {
 } from '@dispensary/domain';
 
 import { Row } from '@/components';
+import { joinDetails } from '@/format';
 
 import { identityOfLine, statusOfLine, whoCounted } from './describeLine';
 
@@ -49,7 +50,7 @@ export const LineRow = memo(function LineRow({
     <Row
       label={name}
       code={code}
-      detail={remarks.filter(Boolean).join(' · ') || undefined}
+      detail={joinDetails(...remarks)}
       icon={
         line.packageId ? (unit === 'gram' ? 'weigh' : 'package') : 'barcode'
       }

@@ -18,7 +18,7 @@ import {
 import { Group, type IconName, Row } from '@/components';
 import { useApiQuery, useConnection } from '@/data';
 import { QueryState } from '@/features/sync';
-import { formatDateTime } from '@/format';
+import { formatDate, formatDateTime, joinDetails } from '@/format';
 
 import { useRoomName } from '../hooks/useRoomName';
 
@@ -68,9 +68,13 @@ function EntryRow({
       icon={ICONS[kind]}
       iconTone={kind === 'adjustment' ? 'warning' : 'secondary'}
       label={LEDGER_KIND_LABELS[kind]}
-      detail={[formatDateTime(entry.occurredAt), entry.actorName, entry.note]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={joinDetails(
+        formatDateTime(entry.occurredAt),
+        !dayjs(entry.occurredAt).isSame(entry.recordedAt, 'day') &&
+          `reported ${formatDate(entry.recordedAt)}`,
+        entry.actorName,
+        entry.note,
+      )}
       value={[...new Set(steps)].join(' → ')}
       valueTone="default"
       badge={
