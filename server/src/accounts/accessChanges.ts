@@ -23,16 +23,14 @@ export async function recordAccessChange(
   changes: string[],
 ) {
   if (changes.length === 0) return;
-  await tx
-    .insert(accessChanges)
-    .values({
-      userId: user.id,
-      userName: user.displayName,
-      actorId: actor.id,
-      actorName: actor.displayName,
-      changes,
-      at: now,
-    });
+  await tx.insert(accessChanges).values({
+    userId: user.id,
+    userName: user.displayName,
+    actorId: actor.id,
+    actorName: actor.displayName,
+    changes,
+    at: now,
+  });
 }
 
 export async function listAccessChanges(

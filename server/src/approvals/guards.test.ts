@@ -53,13 +53,11 @@ test('acceptance check 4: the API and the database refuse an associate’s appro
       change(pending, { ...approvedBy(person.user.id), status: 'rejected' }),
       change(pending, { firstApprovedBy: manager.user.id }),
       tx =>
-        tx
-          .insert(discrepancies)
-          .values({
-            ...pending,
-            id: randomUUID(),
-            ...approvedBy(person.user.id),
-          }),
+        tx.insert(discrepancies).values({
+          ...pending,
+          id: randomUUID(),
+          ...approvedBy(person.user.id),
+        }),
     ]) {
       expect(await refusalOf(person, statement)).toMatch(
         '42501 Only an approver can decide',
@@ -122,15 +120,13 @@ test('a reversal needs an approved original and a late movement', async ({
     reversesId: approved.id,
   };
   const insert = tx =>
-    tx
-      .insert(discrepancies)
-      .values({
-        ...approved,
-        ...reversal,
-        id: randomUUID(),
-        expectedQty: 6,
-        delta: 2,
-      });
+    tx.insert(discrepancies).values({
+      ...approved,
+      ...reversal,
+      id: randomUUID(),
+      expectedQty: 6,
+      delta: 2,
+    });
   expect(await refusalOf(store.associate, insert)).toMatch(
     '42501 No late movement',
   );

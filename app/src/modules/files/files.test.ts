@@ -29,15 +29,13 @@ const picked: DocumentPickerResponse = {
 
 test('a picked file is read from a local copy', async () => {
   jest.mocked(pick).mockResolvedValue([picked]);
-  jest
-    .mocked(keepLocalCopy)
-    .mockResolvedValue([
-      {
-        status: 'success',
-        sourceUri: picked.uri,
-        localUri: 'file:///stock.csv',
-      },
-    ]);
+  jest.mocked(keepLocalCopy).mockResolvedValue([
+    {
+      status: 'success',
+      sourceUri: picked.uri,
+      localUri: 'file:///stock.csv',
+    },
+  ]);
   const read = jest
     .spyOn(globalThis, 'fetch')
     .mockResolvedValue(new Response('Tag'));
