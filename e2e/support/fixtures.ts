@@ -45,6 +45,10 @@ export const test = base.extend({
       });
       contexts.push(context);
       context.on('weberror', fault => faults.push(fault.error().stack));
+      // React logs what a crash boundary catches.
+      context.on('console', message => {
+        if (/^\w*Error: /.test(message.text())) faults.push(message.text());
+      });
       context.on('request', request => {
         if (
           request.url().startsWith('http') &&

@@ -41,7 +41,7 @@ async function readArrivals({ server, stores }) {
 
 const isParked = ({ device, id }) =>
   [...device.disk.values.outbox.values()].some(
-    text => text.includes(id) && text.includes('is not in'),
+    text => text.includes(id) && /is not in|moved since/.test(text),
   );
 
 export async function checkServer(world) {
@@ -82,6 +82,8 @@ export async function checkServer(world) {
   )) {
     const place = places.get(id);
     assert(place !== undefined, 'Something arrived that nobody did');
+    // A stray copy of a refused move can arrive once the move has become possible.
+    if (isParked(world.attempts[place])) continue;
     const { device, userId } = world.attempts[place];
     const queue = [world.devices.indexOf(device), userId, location_id].join();
     assert(

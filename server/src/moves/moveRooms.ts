@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { and, eq, gt } from 'drizzle-orm';
+
 import {
   type api,
   indexById,
@@ -14,7 +16,7 @@ import {
 import { getActiveRoom, roomRecords } from '../catalog/rooms';
 import { anyOf } from '../db/bulk';
 import { locationRecordsOf } from '../db/records';
-import { packages, roomMoves } from '../db/schema';
+import { ledgerEntries, packages, roomMoves } from '../db/schema';
 import { refuseProblems } from '../http/errors';
 import { describePackages } from '../ledger/describePackages';
 import { postEntries } from '../ledger/postEntries';
@@ -36,6 +38,25 @@ const withoutOtherRoom = (moved: Package[], roomId: string) =>
       alsoInRoomIds: item.alsoInRoomIds.filter(id => id !== roomId),
     }));
 
+/** T1: a move that arrives late must not undo later ones. */
+async function readMovedSince(work: Work, packageIds: string[], at: string) {
+  const { packageId, kind, occurredAt } = ledgerEntries;
+  const rows =
+    at === work.now
+      ? []
+      : await work.tx
+          .select({ id: packageId })
+          .from(ledgerEntries)
+          .where(
+            and(
+              anyOf(packageId, packageIds),
+              eq(kind, 'move'),
+              gt(occurredAt, at),
+            ),
+          );
+  return indexById(rows);
+}
+
 export async function moveRooms(
   work: Work,
   request: ParsedBodyOf<typeof api.createRoomMove>,
@@ -55,18 +76,24 @@ export async function moveRooms(
       everHeldAt(locationId, anyOf(packages.id, packageIds)),
     ),
   );
+  const at = request.at && request.at < work.now ? request.at : work.now;
+  const movedSince = await readMovedSince(work, packageIds, at);
   refuseProblems(
     'cannot_move',
     'Nothing was moved',
     packageIds.map(id => {
       const item = known.get(id);
       if (item?.locationId === locationId)
-        return roomMoveProblem(item, fromRoom);
+        return (
+          roomMoveProblem(item, fromRoom) ??
+          (movedSince.has(id)
+            ? `${packageLabel(item)} has been moved since`
+            : undefined)
+        );
       return `${item ? packageLabel(item) : `Package ${id}`} is not at this location`;
     }),
   );
 
-  const at = request.at && request.at < work.now ? request.at : work.now;
   const move = {
     id: request.id ?? randomUUID(),
     locationId,

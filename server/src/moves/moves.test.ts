@@ -79,3 +79,22 @@ test('C9: moving a package into its other room leaves it in one room', async ({
     alsoInRoomIds: [],
   });
 });
+
+test('T1: a move that arrives late does not undo a later move there and back', async ({
+  store,
+}) => {
+  const { manager, vault, floor } = store;
+  const packageIds = [(await store.addPackage()).id];
+  const send = (from, to, at?) =>
+    manager.post('/room-moves', {
+      packageIds,
+      fromRoomId: from.id,
+      toRoomId: to.id,
+      at,
+    });
+  await send(vault, floor);
+  await send(floor, vault);
+  await expect(
+    send(vault, floor, new Date(Date.now() - 3_600_000).toISOString()),
+  ).rejects.toThrow('has been moved since');
+});

@@ -3,7 +3,6 @@ import {
   memo,
   type ReactNode,
   type Ref,
-  useDeferredValue,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -12,6 +11,7 @@ import {
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { shallowEqual } from 'react-redux';
 
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useFocused } from '@/hooks/useFocused';
 
 import type { EmptyStateProps } from '../EmptyState';
@@ -105,7 +105,7 @@ function List<Item>({
   const [limit, setLimit] = useState(FIRST_ENTRIES);
   const entries = useMemo(() => flatten(sections, limit), [sections, limit]);
   // Rows beyond the screen's edge wait until those on it are showing.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const drawDistance = useAfterPaint(DRAW_DISTANCE, 0);
   const list = useRef<FlashListRef<Entry<Item>>>(null);
   useImperativeHandle(ref, () => ({
     scrollToTop: () =>

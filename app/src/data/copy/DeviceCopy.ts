@@ -68,6 +68,9 @@ export class DeviceCopy {
     if (this.closed) throw new Error('The location was closed');
     if (isReplacement) clearTables(this.tables);
     if (isReplacement || !this.has(to)) this.apply({ from, to, changes });
+    // A save that failed is tried again, though nothing has changed.
+    else if (this.file.needsRewrite && this.version === to)
+      this.save({ from, to, changes });
     await this.saved;
   });
 
@@ -91,6 +94,12 @@ export class DeviceCopy {
     if (this.closed) return;
     applyChanges(this.tables, segment.changes);
     this.version = segment.to;
+    this.save(segment);
+    commitTables(this.tables);
+    this.advanced.emit();
+  }
+
+  private save(segment: Segment) {
     this.saved = this.file
       .write(
         this.file.needsRewrite
@@ -100,7 +109,5 @@ export class DeviceCopy {
       .catch(error =>
         this.logger.error(`The stock could not be saved: ${messageOf(error)}`),
       );
-    commitTables(this.tables);
-    this.advanced.emit();
   }
 }

@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { matchesSearch } from '@/components';
 import { useRecords } from '@/data';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 
 import {
   arrange,
@@ -19,7 +20,7 @@ export function useApprovalsList(listName: ListName) {
   const [search, setSearch] = useState('');
   const [chosenFilter, setFilter] = useState('all');
   const [sort, setSort] = useState<Sort>(SORTS[0]);
-  const searched = useDeferredValue(search.trim());
+  const searched = useAfterPaint(search.trim());
 
   const lists = useMemo(
     () =>

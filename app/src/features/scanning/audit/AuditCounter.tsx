@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useEffect, useMemo } from 'react';
+import { memo, useCallback, useEffect, useMemo } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
 import {
@@ -12,6 +12,7 @@ import { toast } from '@/components';
 import { useUser } from '@/data';
 import type { AuditCount } from '@/features/audits/hooks';
 import { useSortedStock } from '@/features/stock/hooks/useSortedStock';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { navigate } from '@/navigation';
 
 import { ScanPanel } from '../components/ScanPanel';
@@ -62,7 +63,7 @@ export const AuditCounter = memo(function AuditCounter({
 
   // The line in hand is drawn first, and the list follows.
   const { lastEntryId } = scanning;
-  const list = useDeferredValue(
+  const list = useAfterPaint(
     useMemo(
       () => (
         <>

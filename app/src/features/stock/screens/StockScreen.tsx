@@ -1,11 +1,4 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import {
   countOf,
@@ -23,6 +16,7 @@ import {
 } from '@/components';
 import { useCopyState, useRecord, useRecords, useUser } from '@/data';
 import { QueryState } from '@/features/sync';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { navigate } from '@/navigation';
 import { useIsDesk } from '@/theme';
 
@@ -53,7 +47,7 @@ export function StockScreen() {
 
   const [roomId, setRoomId] = useState(ALL_ROOMS);
   const [search, setSearch] = useState('');
-  const query = useDeferredValue(search.trim());
+  const query = useAfterPaint(search.trim());
   const sections = useMemo(() => {
     const found = searchPackages(stock, query);
     const onShelves = packagesInScope(
