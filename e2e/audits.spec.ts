@@ -153,6 +153,7 @@ test('Home shows what is overdue, and one tap counts the packages most due', asy
     await press(page, 'Matches');
   }
   await press(page, 'Finish', 'Submit');
+  await expect(page).not.toHaveURL(/review|scan/);
   await sees(page, 'Completed');
   await press(page, 'Back');
   await sees(page, 'Nothing is overdue');

@@ -106,6 +106,7 @@ test('sales during the audit show their arithmetic live, and can be overruled or
   await press(page, 'Finish');
   await sees(page, 'No differences');
   await press(page, 'Submit');
+  await expect(page).not.toHaveURL(/review|scan/);
   await sees(page, 'No differences were found');
   await press(page, 'Back');
   await expect(heading(page, 'Audits')).toBeVisible();

@@ -24,8 +24,6 @@ export class SimulatedDevice extends TestDevice {
   /** The battery dies: whatever had not reached the disk or the network is gone. */
   async crash() {
     await this.client.device.store.flush();
-    // A sign-in under way must not finish, and be saved, after the app has died.
-    this.client.device.store.replaceReducer(state => state);
     this.offline = true;
     this.disk.intercept = () => new Promise(() => {});
     void this.client.close();

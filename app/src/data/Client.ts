@@ -26,6 +26,8 @@ export class Client {
   readonly toOtherTabs = new Signal<TabMessage>();
   /** In memory only: a signed-out token must not stay on disk. */
   private readonly unrevoked = new Set<string>();
+  /** A sign-in waits for this, or its fresh copy could be erased too. */
+  private erasing?: Promise<unknown>;
   private readonly stopFollowing: () => void;
 
   /** Rejects, having written nothing, if the saved session cannot be read. */
@@ -65,6 +67,7 @@ export class Client {
     if (!store.getState().sync.online) throw new ApiError(OFFLINE);
     if (store.getState().device.lastUserId !== account.user.id)
       await log.clear();
+    await this.erasing;
     log.scoped('session').info('Signed in');
     store.dispatch(signedIn({ token, account }));
     await store.flush();
@@ -78,11 +81,13 @@ export class Client {
     device.log.scoped('session').info('Signed out');
     device.store.dispatch(signedOut());
     this.toOtherTabs.emit({ event: 'signedOut', userId: session.userId });
-    await Promise.all([device.store.flush(), session.close()]);
-    await CopyFile.eraseUser(
-      device.platform.openStorage('copy'),
-      session.userId,
-    );
+    const erased = session
+      .close()
+      .then(() =>
+        CopyFile.eraseUser(device.platform.openStorage('copy'), session.userId),
+      );
+    this.erasing = Promise.allSettled([this.erasing, erased]);
+    await Promise.all([device.store.flush(), erased]);
   };
 
   readonly pickLocation = (locationId: string | null) => {
