@@ -124,7 +124,16 @@ export class Outbox {
     return this.queue(async () => {
       const changed = this.held(items)
         .filter(({ operation }) => operation !== unreadable)
-        .map(item => this.revive(item.key, { ...item, refusal }));
+        .map(item =>
+          this.revive(item.key, {
+            ...item,
+            refusal,
+            payload:
+              (refusal === undefined &&
+                item.operation.retried?.(item.payload)) ||
+              item.payload,
+          }),
+        );
       await Promise.all(changed.map(item => this.file.write(item.key, item)));
       this.replace(changed);
     });

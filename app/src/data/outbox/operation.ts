@@ -26,6 +26,8 @@ export interface Operation<Payload = unknown> {
   overlay(payload: Payload): Patch[];
   /** How many neighbours of one kind and subject may share a request. */
   batchSize?: number;
+  /** What to send when a person retries it after a refusal. */
+  retried?(payload: Payload): Payload;
   send(call: Call, payloads: [Payload, ...Payload[]]): Promise<unknown>;
 }
 

@@ -3,7 +3,7 @@ import { api, type BodyOf, countOf } from '@dispensary/domain';
 import { defineOperation, patch } from '@/data/outbox/operation';
 
 export const roomMoveOperation = defineOperation<{
-  move: Required<BodyOf<typeof api.createRoomMove>>;
+  move: BodyOf<typeof api.createRoomMove> & { id: string };
   toRoomName: string;
 }>({
   kind: 'roomMove',
@@ -19,5 +19,10 @@ export const roomMoveOperation = defineOperation<{
           : saved,
       ),
     ),
+  // Dated now, or it would be refused again as overtaken.
+  retried: payload => ({
+    ...payload,
+    move: { ...payload.move, at: undefined },
+  }),
   send: (call, [{ move }]) => call(api.createRoomMove, { body: move }),
 });
