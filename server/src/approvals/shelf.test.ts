@@ -10,9 +10,8 @@ import {
 } from '@dispensary/domain';
 
 import { test } from '../../test/apiTest';
+import { propertyRuns } from '../../test/propertyRuns';
 import { shopFloor } from '../../test/shopFloor';
-
-const RUNS = Number(process.env.PROPERTY_RUNS ?? 25);
 
 /** One package on a real shelf. Counters count what is there; the server hears of things late and out of order. */
 async function openShelf(store, regulator, unitOfMeasure) {
@@ -20,6 +19,7 @@ async function openShelf(store, regulator, unitOfMeasure) {
     unitOfMeasure === 'gram' ? fromHundredths(steps * 35) : steps;
   const shop = shopFloor(store);
   let onShelf = 12;
+  let moved = 0;
   const pkg = await store.addPackage({
     unitOfMeasure,
     quantity: quantityOf(onShelf),
@@ -36,7 +36,9 @@ async function openShelf(store, regulator, unitOfMeasure) {
 
   async function move(kind, steps, isLate) {
     if (steps === 0) return;
-    onShelf += kind === 'sale' ? -steps : steps;
+    const change = kind === 'sale' ? -steps : steps;
+    onShelf += change;
+    moved += change;
     const movement = [kind, pkg, quantityOf(steps), shop.tick()];
     if (isLate) unreported.push(movement);
     else await shop.report(movement);
@@ -60,15 +62,19 @@ async function openShelf(store, regulator, unitOfMeasure) {
       needsCount = true;
     },
     async startCount() {
-      unsubmitted.push(await shop.startCount([[pkg, quantityOf(onShelf)]]));
+      const beforeMovements = onShelf - moved;
+      unsubmitted.push({
+        submit: await shop.startCount([[pkg, quantityOf(onShelf)]]),
+        isOversold: () => beforeMovements + moved < 0,
+      });
       needsCount = false;
     },
     async submit(n) {
-      for (const submit of takeFrom(unsubmitted, n)) {
+      for (const audit of takeFrom(unsubmitted, n)) {
         // Until a return is reported, more can seem to have left than was counted.
-        await submit().catch(error => {
+        await audit.submit().catch(error => {
           if (error.status !== 409) throw error;
-          unsubmitted.push(submit);
+          unsubmitted.push(audit);
         });
       }
     },
@@ -118,7 +124,12 @@ async function openShelf(store, regulator, unitOfMeasure) {
   async function settle() {
     if (needsCount) await acts.count();
     if (unreported.length > 0) await shop.report(...unreported);
-    for (const submit of unsubmitted) await submit();
+    for (const { submit, isOversold } of unsubmitted) {
+      // Once stock found after a count is sold, that count is below zero. A later one stands.
+      await submit().catch(error => {
+        if (error.code !== 'question_owed' || !isOversold()) throw error;
+      });
+    }
     await acts.approve();
     await applyKeptMovements();
     await acts.approve();
@@ -164,9 +175,18 @@ const day = fc.array(fc.tuple(act, fc.integer({ min: 1, max: 4 })), {
   size: 'max',
 });
 
+const foundStockIsSold = [
+  ['lose', 4],
+  ['sell', 4],
+  ['startCount', 1],
+  ['find', 1],
+  ['sell', 1],
+  ['sellUnreported', 4],
+];
+
 test(
   'once all is approved and pushed, shelf, book and regulator agree',
-  { timeout: RUNS * 10_000 },
+  { timeout: propertyRuns.numRuns * 30_000 },
   async ({ store, regulator }) => {
     await fc.assert(
       fc.asyncProperty(
@@ -181,7 +201,7 @@ test(
           expect(records).toEqual({ book: shelf, regulator: shelf, open: [] });
         },
       ),
-      { numRuns: RUNS },
+      { ...propertyRuns, examples: [[foundStockIsSold, 'each', 0]] },
     );
   },
 );

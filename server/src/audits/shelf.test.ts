@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect } from 'vitest';
 
 import { test } from '../../test/apiTest';
+import { propertyRuns } from '../../test/propertyRuns';
 import { createTestStore } from '../../test/testStore';
 import { keepLatestCounts, shelfEvents, trueShelf } from '../../test/trueShelf';
 
@@ -12,7 +13,7 @@ const events = fc.array(
 
 test(
   'each delta is what was stolen before its count, and nothing else makes a discrepancy',
-  { timeout: 1_800_000 },
+  { timeout: propertyRuns.numRuns * 30_000 },
   async ({ server }) => {
     const property = fc.asyncProperty(
       events,
@@ -44,9 +45,6 @@ test(
         ).toEqual(thefts);
       },
     );
-    await fc.assert(property, {
-      seed: Number(process.env.SEED ?? 1),
-      numRuns: Number(process.env.RUNS ?? 30),
-    });
+    await fc.assert(property, propertyRuns);
   },
 );
