@@ -18,7 +18,9 @@ export const timeSchema = z.iso
     error: 'must be in the year 2000 or later',
   })
   .overwrite(time =>
-    Number.isNaN(Date.parse(time)) ? time : new Date(time).toISOString(),
+    /\.\d{3}Z$/.test(time) || Number.isNaN(Date.parse(time))
+      ? time
+      : new Date(time).toISOString(),
   );
 
 export const textSchema = (maxLength: number) =>

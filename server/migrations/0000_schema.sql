@@ -435,13 +435,12 @@ CREATE INDEX "discrepancies_location" ON "discrepancies" USING btree ("location_
 CREATE INDEX "discrepancies_package" ON "discrepancies" USING btree ("package_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "discrepancies_one_pending" ON "discrepancies" USING btree ("package_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "rule_changes_org" ON "rule_changes" USING btree ("org_id","id");--> statement-breakpoint
-CREATE INDEX "submitted_counts_time" ON "submitted_counts" USING btree ("location_id","counted_at");--> statement-breakpoint
 CREATE INDEX "submitted_counts_audit" ON "submitted_counts" USING btree ("audit_id");--> statement-breakpoint
 CREATE INDEX "audits_location" ON "audits" USING btree ("location_id");--> statement-breakpoint
 CREATE INDEX "count_entries_audit" ON "count_entries" USING btree ("audit_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "locations_name" ON "locations" USING btree ("org_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "packages_tag" ON "packages" USING btree ("tag","org_id");--> statement-breakpoint
-CREATE INDEX "packages_location" ON "packages" USING btree ("location_id");--> statement-breakpoint
+CREATE INDEX "packages_location" ON "packages" USING btree ("location_id","id");--> statement-breakpoint
 CREATE INDEX "packages_product" ON "packages" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "products_org" ON "products" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("org_id",upper("sku")) WHERE "products"."sku" <> '';--> statement-breakpoint

@@ -9,6 +9,7 @@ import { type Db, drizzleOn } from './db/connect';
 import { prepared } from './db/prepared';
 import { found } from './db/records';
 import { locations } from './db/schema';
+import { together } from './db/together';
 import { conflict } from './http/errors';
 import type { Services } from './services';
 
@@ -97,8 +98,9 @@ function createWork(
       if (locked.size === 0) work.now = clock();
       const changes: Partial<Changes>[] = [];
       locked.set(locationId, { version, changes });
+      // The caller gets its answer first.
       afterCommit.push(() =>
-        services.live.announce(locationId, version, changes),
+        setImmediate(services.live.announce, locationId, version, changes),
       );
       return version;
     },
@@ -125,8 +127,11 @@ export async function transact<Result>(
 
   let result: Result;
   try {
-    await client.query(beginStatement(services, actor, readOnly));
-    result = await run(work);
+    const [, answer] = await together(
+      client.query(beginStatement(services, actor, readOnly)),
+      Promise.resolve(work).then(run),
+    );
+    result = answer;
     const { command } = await client.query(rehearse ? 'rollback' : 'commit');
     // PostgreSQL answers a commit after a swallowed error with a silent rollback.
     if (!rehearse && command !== 'COMMIT')

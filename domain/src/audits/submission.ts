@@ -1,5 +1,5 @@
-import { type Package, packageLabel } from '../catalog/records';
-import { indexBy, unique } from '../collections';
+import { packageLabel } from '../catalog/records';
+import { indexBy } from '../collections';
 import { SYSTEM } from '../fields';
 import { hasAccess, type Permissions } from '../permissions';
 import { countOf } from '../wording';
@@ -128,13 +128,14 @@ export function submittedCountOf(line: CountedLine, tally: Tally) {
   const latest = latestOf(line.parts);
   const begunAt = firstCountedAt(line.parts);
   const counter = latest.counters.at(-1);
-  const everyone = line.parts.flatMap(part =>
-    part.counters.map(({ id }) => id),
-  );
+  const others: string[] = [];
+  for (const part of line.parts)
+    for (const { id } of part.counters)
+      if (id !== counter?.id && !others.includes(id)) others.push(id);
   return {
     auditId: line.auditId,
     auditLineId: line.id,
-    packageId: line.id,
+    pkg: tally.packageOf(line)!,
     expectedQty: line.expectedQty,
     rawQty: line.rawQty,
     countedQty: line.countedQty,
@@ -142,20 +143,14 @@ export function submittedCountOf(line: CountedLine, tally: Tally) {
     begunAt: begunAt < latest.lastAt ? begunAt : line.countedAt,
     countedBy: counter?.id ?? SYSTEM,
     countedByName: counter?.name ?? SYSTEM,
-    alsoCountedBy: unique(everyone.filter(id => id !== counter?.id)),
+    alsoCountedBy: others,
     missing: line.missing,
     foundInRoomId: line.foundInRoomId,
     reason: line.reason,
     note: line.note,
-    roomId: tally.packageOf(line)?.roomId ?? null,
+    tare: latest.tare,
   };
 }
 
 export const mayAbandon = (audit: Audit, user: Permissions & { id: string }) =>
   audit.createdBy === user.id || hasAccess(user, 'manager');
-
-/** What a package remembers of a submitted count, unless it has had a later one. */
-export const afterCount = (pkg: Package, line: CountedLine) => ({
-  lastCountedAt: line.outdated ? pkg.lastCountedAt : line.countedAt,
-  tare: line.outdated ? pkg.tare : (latestOf(line.parts).tare ?? pkg.tare),
-});

@@ -70,7 +70,7 @@ export class StockIndex {
 
   private find(name: KeyName, key: string) {
     const ids = (this.idsByKey[name] ??= this.tabulate(name)).get(key) ?? [];
-    return ids.flatMap(id => this.get(id) ?? []);
+    return ids.map(id => this.get(id)!);
   }
 
   private tabulate(name: KeyName) {

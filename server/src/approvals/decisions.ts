@@ -21,6 +21,7 @@ import {
 import { anyOf, readMany } from '../db/bulk';
 import { found } from '../db/records';
 import { discrepancies, packages } from '../db/schema';
+import { together } from '../db/together';
 import { queuePushes } from '../regulator/queue';
 import type { Work } from '../work';
 import { discrepancyRecords } from './discrepancyRecords';
@@ -93,22 +94,20 @@ export const approveDiscrepancies = (
   }: { push?: boolean; seenDeltas?: Record<string, number | undefined> } = {},
 ) =>
   actOn(work, ids, async (locationId, stored) => {
-    const rules = rulesAt(await readRules(work), locationId);
     const { id, quantity } = packages;
-    const book = indexById(
-      await readMany(
+    const packageIds = stored.map(({ packageId }) => packageId);
+    const [allRules, held] = await together(
+      readRules(work),
+      readMany(
         work.tx,
         work.tx
           .select({ id, quantity })
           .from(packages)
-          .where(
-            anyOf(
-              id,
-              stored.map(({ packageId }) => packageId),
-            ),
-          ),
+          .where(anyOf(id, packageIds)),
       ),
     );
+    const rules = rulesAt(allRules, locationId);
+    const book = indexById(held);
     return {
       push: push || rules.pushRequired,
       decide: discrepancy =>

@@ -6,6 +6,7 @@ import {
   groupBy,
   indexById,
   judgeLateMovements,
+  type Package,
   reversalsFor,
 } from '@dispensary/domain';
 
@@ -34,18 +35,21 @@ export interface IncomingMovement extends Pick<
 async function readHistories(
   work: Work,
   locationId: string,
-  packageIds: string[],
+  stock: Package[],
   since: string,
 ) {
   const histories = new Map<string, CountedHistory>();
+  const packageIds = stock
+    .filter(({ lastCountedAt }) => lastCountedAt && lastCountedAt >= since)
+    .map(({ id }) => id);
+  if (packageIds.length === 0) return { histories, stored: [] };
+
   const latest = await readLatestCounts(
     work,
     locationId,
     since,
     anyOf(submittedCounts.packageId, packageIds),
   );
-  if (latest.size === 0) return { histories, stored: [] };
-
   const stored = await discrepancyRecords.where(
     work,
     and(
@@ -108,7 +112,7 @@ export async function postMovements(
   const { histories, stored } = await readHistories(
     work,
     locationId,
-    packageIds,
+    [...stock.values()],
     earliest(movements.map(({ at }) => at)),
   );
 

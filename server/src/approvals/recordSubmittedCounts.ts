@@ -4,22 +4,20 @@ import {
   type CountSource,
   type Finding,
   indexBy,
-  indexById,
   isOutdatedCount,
   judgeCount,
+  type Package,
   type Reason,
   subtractQuantity,
 } from '@dispensary/domain';
 
-import { insertMany } from '../db/bulk';
-import { found } from '../db/records';
-import { submittedCounts } from '../db/schema';
-import { readPackagesById } from '../ledger/readPackages';
+import { insertMany, updateMany } from '../db/bulk';
+import { packages, submittedCounts } from '../db/schema';
+import { together } from '../db/together';
 import type { Work } from '../work';
 import { readPending } from './discrepancyRecords';
 import { readRuleContext } from './rules';
 import { saveDiscrepancies } from './saveDiscrepancies';
-import { earliest, readLatestCounts } from './submittedCounts';
 
 export interface SubmittedCount
   extends
@@ -36,11 +34,15 @@ export interface SubmittedCount
     Partial<
       Pick<Finding, 'note' | 'missing' | 'foundInRoomId' | 'alsoCountedBy'>
     > {
-  packageId: string;
-  roomId: string | null;
+  /** As read under its location's lock. */
+  pkg: Package;
   begunAt?: string;
+  tare?: number | null;
   reason?: Reason | null;
 }
+
+const isOutdated = ({ countedAt, pkg }: SubmittedCount) =>
+  isOutdatedCount(countedAt, pkg.lastCountedAt);
 
 const toFinding = (
   count: SubmittedCount,
@@ -59,15 +61,25 @@ const toFinding = (
     alsoCountedBy: count.alsoCountedBy ?? [],
   });
 
-export async function readLatestCountTimes(
+/** C3, C10: notes on each package when it was counted, and its tare. */
+async function markCounted(
   work: Work,
   locationId: string,
-  since: string,
+  version: number,
+  counts: SubmittedCount[],
 ) {
-  const latest = await readLatestCounts(work, locationId, since);
-  return new Map(
-    Array.from(latest, ([packageId, count]) => [packageId, count.countedAt]),
-  );
+  const marked = counts.map(({ pkg, countedAt, tare }) => ({
+    ...pkg,
+    lastCountedAt: countedAt,
+    tare: tare ?? pkg.tare,
+    version,
+  }));
+  work.publish(locationId, { packages: marked });
+  await updateMany(work.tx, packages, marked, [
+    'lastCountedAt',
+    'tare',
+    'version',
+  ]);
 }
 
 /**
@@ -79,68 +91,59 @@ export async function recordSubmittedCounts(
   locationId: string,
   counts: readonly SubmittedCount[],
 ) {
-  if (counts.length === 0) return { discrepancies: [], outdatedPackageIds: [] };
-  await work.lock(locationId);
-  const latest = await readLatestCountTimes(
-    work,
-    locationId,
-    earliest(counts.map(count => count.countedAt)),
+  const version = await work.lock(locationId);
+  const [pending, context] = await together(
+    readPending(work, locationId),
+    readRuleContext(work, locationId),
   );
-  const submitted = counts.map(count => ({
-    id: randomUUID(),
-    count,
-    outdated: isOutdatedCount(count.countedAt, latest.get(count.packageId)),
-  }));
-  await insertMany(
-    work.tx,
-    submittedCounts,
-    submitted.map(({ id, count, outdated }) => ({
-      id,
-      locationId,
-      auditId: count.auditId,
-      transferId: count.transferId,
-      packageId: count.packageId,
-      roomId: count.roomId,
-      expectedQty: count.expectedQty,
-      rawQty: count.rawQty,
-      countedQty: count.countedQty,
-      countedBy: count.countedBy,
-      countedByName: count.countedByName,
-      countedAt: count.countedAt,
-      begunAt: count.begunAt ?? count.countedAt,
-      outdated,
-    })),
-  );
-
-  const pending = await readPending(work, locationId);
   const pendingOf = indexBy(pending, ({ packageId }) => packageId);
-  const toJudge = submitted.filter(
-    ({ count, outdated }) =>
-      !outdated &&
-      (count.countedQty !== count.expectedQty ||
-        pendingOf.has(count.packageId)),
-  );
-  const stock = indexById(
-    await readPackagesById(
-      work,
-      locationId,
-      toJudge.map(({ count }) => count.packageId),
-    ),
-  );
-  const context = await readRuleContext(work, locationId);
-  const judged = toJudge.flatMap(({ id, count }) =>
-    judgeCount(
-      toFinding(count, id),
-      found([stock.get(count.packageId)], 'Package'),
-      pendingOf.get(count.packageId),
-      context,
-    ),
-  );
+  const submitted = counts.map(count => ({ id: randomUUID(), count }));
 
-  return {
-    discrepancies: await saveDiscrepancies(work, locationId, pending, judged),
-    outdatedPackageIds: submitted
-      .filter(({ outdated }) => outdated)
-      .map(({ count }) => count.packageId),
-  };
+  const store = async () =>
+    insertMany(
+      work.tx,
+      submittedCounts,
+      submitted.map(({ id, count }) => ({
+        id,
+        locationId,
+        auditId: count.auditId,
+        transferId: count.transferId,
+        packageId: count.pkg.id,
+        roomId: count.pkg.roomId,
+        expectedQty: count.expectedQty,
+        rawQty: count.rawQty,
+        countedQty: count.countedQty,
+        countedBy: count.countedBy,
+        countedByName: count.countedByName,
+        countedAt: count.countedAt,
+        begunAt: count.begunAt ?? count.countedAt,
+        outdated: isOutdated(count),
+      })),
+    );
+  async function judge() {
+    const judged = submitted
+      .filter(
+        ({ count }) =>
+          !isOutdated(count) &&
+          (count.countedQty !== count.expectedQty ||
+            pendingOf.has(count.pkg.id)),
+      )
+      .flatMap(({ id, count }) =>
+        judgeCount(
+          toFinding(count, id),
+          count.pkg,
+          pendingOf.get(count.pkg.id),
+          context,
+        ),
+      );
+    await saveDiscrepancies(work, locationId, pending, judged);
+  }
+
+  const newest = counts.filter(count => !isOutdated(count));
+  // The first two are one statement each, so both are sent before any that judging makes.
+  await together(
+    markCounted(work, locationId, version, newest),
+    store(),
+    judge(),
+  );
 }

@@ -75,8 +75,7 @@ describe('A4: rules', () => {
     });
     const countedAt = new Date(Date.now() - 31 * 86_400_000).toISOString();
     const old = {
-      packageId: pkg.id,
-      roomId: null,
+      pkg,
       expectedQty: 10,
       rawQty: 8,
       countedQty: 8,

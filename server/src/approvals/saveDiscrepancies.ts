@@ -1,21 +1,20 @@
-import { and, eq, notExists } from 'drizzle-orm';
-
 import {
   type Discrepancy,
   discrepancySchema,
   indexById,
   REASON_LABELS,
-  rejectedCountIds,
   SYSTEM,
   unique,
 } from '@dispensary/domain';
 
 import { completeDecidedAudits } from '../audits/completion';
 import { systemActor } from '../auth/actor';
-import { anyOf, insertMany, updateMany } from '../db/bulk';
-import { discrepancies, submittedCounts } from '../db/schema';
+import { insertMany, updateMany } from '../db/bulk';
+import { discrepancies } from '../db/schema';
+import { together } from '../db/together';
 import { postEntries, type Posting } from '../ledger/postEntries';
 import type { Work } from '../work';
+import { ignoreRejectedCounts } from './submittedCounts';
 
 const FIELDS = discrepancySchema.keyof().options;
 
@@ -24,46 +23,18 @@ interface Edit {
   now: Discrepancy;
 }
 
-function writeChangedFields({ tx }: Work, edits: Edit[]) {
-  const fields = FIELDS.filter(field =>
-    edits.some(({ was, now }) => was[field] !== now[field]),
+async function writeChangedFields({ tx }: Work, edits: Edit[]) {
+  const fields = FIELDS.filter(
+    field =>
+      field === 'version' ||
+      edits.some(({ was, now }) => was[field] !== now[field]),
   );
   return updateMany(
     tx,
     discrepancies,
-    edits.map(({ now }) => ({
-      ...Object.fromEntries(fields.map(field => [field, now[field]])),
-      id: now.id,
-      version: now.version,
-    })),
+    edits.map(({ now }) => now),
+    fields,
   );
-}
-
-async function markRejectedCounts({ tx }: Work, saved: Discrepancy[]) {
-  const ids = saved.flatMap(rejectedCountIds);
-  if (ids.length === 0) return;
-  const packageIds = saved.map(({ packageId }) => packageId);
-  // A count stays in force while an earlier difference of its own is approved.
-  const approved = tx
-    .select({ id: discrepancies.id })
-    .from(discrepancies)
-    .where(
-      and(
-        eq(discrepancies.packageId, submittedCounts.packageId),
-        eq(discrepancies.countId, submittedCounts.id),
-        eq(discrepancies.status, 'approved'),
-      ),
-    );
-  await tx
-    .update(submittedCounts)
-    .set({ rejected: true })
-    .where(
-      and(
-        anyOf(submittedCounts.packageId, packageIds),
-        anyOf(submittedCounts.id, ids),
-        notExists(approved),
-      ),
-    );
 }
 
 const adjustmentFor = (work: Work, approved: Discrepancy) =>
@@ -103,28 +74,28 @@ export async function saveDiscrepancies(
   const adjustments = decided
     .filter(({ status }) => status === 'approved')
     .map(approved => adjustmentFor(work, approved));
-  // Gains go first and losses last, so that no balance dips below zero on the way.
-  await postEntries(work, locationId, [
-    ...adjustments.filter(({ change }) => change > 0),
-    ...movements,
-    ...adjustments.filter(({ change }) => change < 0),
-  ]);
-  if (saved.length === 0) return saved;
-
-  // A replaced discrepancy must close before its package gets another pending one.
-  await writeChangedFields(
-    work,
-    saved.flatMap(now => {
-      const was = before.get(now.id);
-      return was ? { was, now } : [];
-    }),
+  await together(
+    // Gains go first and losses last, so that no balance dips below zero on the way.
+    postEntries(work, locationId, [
+      ...adjustments.filter(({ change }) => change > 0),
+      ...movements,
+      ...adjustments.filter(({ change }) => change < 0),
+    ]),
+    writeChangedFields(
+      work,
+      saved.flatMap(now => {
+        const was = before.get(now.id);
+        return was ? { was, now } : [];
+      }),
+    ),
   );
+  // A replaced discrepancy must close before its package gets another pending one.
   await insertMany(
     work.tx,
     discrepancies,
     saved.filter(({ id }) => !before.has(id)),
   );
-  await markRejectedCounts(work, saved);
+  await ignoreRejectedCounts(work, locationId, saved);
   work.publish(locationId, { discrepancies: saved });
 
   const auditIds = unique(

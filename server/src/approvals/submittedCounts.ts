@@ -1,9 +1,15 @@
-import { and, desc, eq, gte, not, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, not, notExists, type SQL } from 'drizzle-orm';
 
-import { indexBy } from '@dispensary/domain';
+import {
+  type Discrepancy,
+  indexBy,
+  rejectedCountIds,
+  unique,
+} from '@dispensary/domain';
 
-import { columnsOf, readMany } from '../db/bulk';
-import { submittedCounts } from '../db/schema';
+import { anyOf, columnsOf, readMany } from '../db/bulk';
+import { discrepancies, submittedCounts } from '../db/schema';
+import { describePackages } from '../ledger/describePackages';
 import type { Work } from '../work';
 
 /**
@@ -13,7 +19,7 @@ import type { Work } from '../work';
 export async function readLatestCounts(
   { tx }: Work,
   locationId: string,
-  since: string,
+  since: string | undefined,
   filter?: SQL,
 ) {
   const { id, packageId, countedAt } = submittedCounts;
@@ -37,7 +43,7 @@ export async function readLatestCounts(
     .where(
       and(
         eq(submittedCounts.locationId, locationId),
-        gte(countedAt, since),
+        since ? gte(countedAt, since) : undefined,
         not(submittedCounts.outdated),
         not(submittedCounts.rejected),
         filter,
@@ -45,6 +51,59 @@ export async function readLatestCounts(
     )
     .orderBy(packageId, desc(countedAt));
   return indexBy(await readMany(tx, query), count => count.packageId);
+}
+
+/** A2: a count that a person turned down no longer stands as its package's latest. */
+export async function ignoreRejectedCounts(
+  work: Work,
+  locationId: string,
+  decided: Discrepancy[],
+) {
+  const ids = decided.flatMap(rejectedCountIds);
+  if (ids.length === 0) return;
+  const { id, packageId } = submittedCounts;
+  // A count stays in force while an earlier difference of its own is approved.
+  const approved = work.tx
+    .select({ id: discrepancies.id })
+    .from(discrepancies)
+    .where(
+      and(
+        eq(discrepancies.packageId, packageId),
+        eq(discrepancies.countId, id),
+        eq(discrepancies.status, 'approved'),
+      ),
+    );
+  const rejected = await work.tx
+    .update(submittedCounts)
+    .set({ rejected: true })
+    .where(
+      and(
+        anyOf(
+          packageId,
+          decided.map(item => item.packageId),
+        ),
+        anyOf(id, ids),
+        not(submittedCounts.rejected),
+        notExists(approved),
+      ),
+    )
+    .returning({ packageId });
+
+  const packageIds = unique(rejected.map(count => count.packageId));
+  const standing = await readLatestCounts(
+    work,
+    locationId,
+    undefined,
+    anyOf(packageId, packageIds),
+  );
+  await describePackages(
+    work,
+    locationId,
+    packageIds.map(id => ({
+      id,
+      lastCountedAt: standing.get(id)?.countedAt ?? null,
+    })),
+  );
 }
 
 export const earliest = (times: readonly string[]) =>

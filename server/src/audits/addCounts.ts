@@ -1,24 +1,25 @@
-import {
-  type Audit,
-  type CountEntry,
-  indexById,
-  type NewCount,
-} from '@dispensary/domain';
+import type { Audit, CountEntry, NewCount } from '@dispensary/domain';
 
-import { anyOf } from '../db/bulk';
+import { anyOf, readMany } from '../db/bulk';
 import { countEntries } from '../db/schema';
+import { together } from '../db/together';
 import type { Work } from '../work';
-import { countRecords, lockAudit } from './auditRecords';
+import { lockAudit } from './auditRecords';
 import { auditForLateEntries } from './followUp';
 import { resolveCounts } from './resolveCounts';
 import { saveEntries, toEntries } from './saveEntries';
 
-async function saveLate(work: Work, closed: Audit, entries: CountEntry[]) {
-  const ids = entries.map(entry => entry.id);
-  const stored = indexById(
-    await countRecords.where(work, anyOf(countEntries.id, ids)),
+async function readStoredIds({ tx }: Work, counts: NewCount[]) {
+  const { id } = countEntries;
+  const sentIds = counts.map(count => count.id);
+  const stored = await readMany(
+    tx,
+    tx.select({ id }).from(countEntries).where(anyOf(id, sentIds)),
   );
-  const late = entries.filter(entry => !stored.has(entry.id));
+  return new Set(stored.map(entry => entry.id));
+}
+
+async function saveLate(work: Work, closed: Audit, late: CountEntry[]) {
   const audit = await auditForLateEntries(work, closed, late);
   return saveEntries(
     work,
@@ -33,13 +34,18 @@ export async function addCounts(
   counts: NewCount[],
 ) {
   const audit = await lockAudit(work, auditId);
-  const entries = await toEntries(
-    work,
-    audit,
-    await resolveCounts(work, audit, counts),
+  const [entries, knownIds] = await together(
+    resolveCounts(work, audit, counts).then(resolved =>
+      toEntries(work, audit, resolved),
+    ),
+    readStoredIds(work, counts),
+  );
+  // C1: an entry counts once, whether it is sent again or twice in one batch.
+  const fresh = entries.filter(
+    ({ id }) => !knownIds.has(id) && knownIds.add(id),
   );
   const save = audit.status === 'open' ? saveEntries : saveLate;
-  const added = await save(work, audit, entries);
+  const added = await save(work, audit, fresh);
   return {
     auditId: added[0]?.auditId ?? auditId,
     added: added.length,

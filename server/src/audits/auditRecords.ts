@@ -4,7 +4,7 @@ import { type Audit, auditSchema, countEntrySchema } from '@dispensary/domain';
 
 import { prepared } from '../db/prepared';
 import { found, locationRecordsOf, recordsOf } from '../db/records';
-import { audits, countEntries } from '../db/schema';
+import { audits, countEntries, locations } from '../db/schema';
 import type { Work } from '../work';
 
 export const auditRecords = locationRecordsOf(audits, auditSchema, 'Audit');
@@ -15,8 +15,9 @@ export const readEntries = (work: Work, auditId: string) =>
 
 const auditById = prepared(db =>
   db
-    .select(auditRecords.columns)
+    .select({ audit: auditRecords.columns, asOfVersion: locations.version })
     .from(audits)
+    .innerJoin(locations, eq(locations.id, audits.locationId))
     .where(eq(audits.id, sql.placeholder('id')))
     .prepare('audit_by_id'),
 );
@@ -25,8 +26,10 @@ const auditById = prepared(db =>
 export async function lockAudit(work: Work, id: string): Promise<Audit> {
   const read = async () =>
     found(await auditById(work.tx).execute({ id }), 'Audit');
-  await work.lock((await read()).locationId);
-  return read();
+  const { audit, asOfVersion } = await read();
+  const nobodyWroteSince =
+    (await work.lock(audit.locationId)) === asOfVersion + 1;
+  return nobodyWroteSince ? audit : (await read()).audit;
 }
 
 export async function insertAudit(work: Work, fields: Audit) {

@@ -4,6 +4,7 @@ import { type Audit, StockIndex, Tally } from '@dispensary/domain';
 
 import { anyOf, readMany } from '../db/bulk';
 import { countEntries, ledgerEntries, packages } from '../db/schema';
+import { together } from '../db/together';
 import { readPackages } from '../ledger/readPackages';
 import type { Work } from '../work';
 import { readEntries } from './auditRecords';
@@ -14,18 +15,14 @@ const { id, packageId, kind, change, occurredAt, recordedAt } = ledgerEntries;
 const opensPackage = sql`(${ledgerEntries.fromRoomId} is null and ${ledgerEntries.balance} = ${change})`;
 
 /** C2: what happened to the location's stock while the audit was open. */
-export async function readStockChanges({ tx }: Work, audit: Audit) {
-  const [first] = await tx
+export function readStockChanges({ tx }: Work, audit: Audit) {
+  const firstCountedAt = tx
     .select({ countedAt: min(countEntries.countedAt) })
     .from(countEntries)
     .where(eq(countEntries.auditId, audit.id));
-  const since =
-    first?.countedAt && first.countedAt < audit.startedAt
-      ? first.countedAt
-      : audit.startedAt;
   const during = and(
     eq(ledgerEntries.locationId, audit.locationId),
-    gte(occurredAt, since),
+    gte(occurredAt, sql`least(${audit.startedAt}, ${firstCountedAt})`),
     audit.finishedAt ? lte(recordedAt, audit.finishedAt) : undefined,
     not(opensPackage),
   );
@@ -51,14 +48,13 @@ function mayHaveLine({ id: auditId, roomId, packageIds }: Audit) {
 
 /** An open audit's lines, against the book as it is now. */
 export async function readTally(work: Work, audit: Audit) {
-  const stock = await readPackages(
-    work,
-    and(eq(packages.locationId, audit.locationId), mayHaveLine(audit)),
+  const [stock, entries, changes] = await together(
+    readPackages(
+      work,
+      and(eq(packages.locationId, audit.locationId), mayHaveLine(audit)),
+    ).then(found => new StockIndex(found)),
+    readEntries(work, audit.id),
+    readStockChanges(work, audit),
   );
-  return new Tally({
-    audit,
-    stock: new StockIndex(stock),
-    entries: await readEntries(work, audit.id),
-    changes: await readStockChanges(work, audit),
-  });
+  return new Tally({ audit, stock, entries, changes });
 }

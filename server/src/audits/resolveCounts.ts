@@ -21,7 +21,12 @@ import { roomRecords } from '../catalog/rooms';
 import { anyOf } from '../db/bulk';
 import { packages, products, rooms } from '../db/schema';
 import { invalid } from '../http/errors';
-import { everHeldAt, readPackages } from '../ledger/readPackages';
+import {
+  everHeldAt,
+  readPackages,
+  readPackagesById,
+  readPackagesByTag,
+} from '../ledger/readPackages';
 import type { Work } from '../work';
 
 /** Every package that one of the codes could mean. Tags come first, as they are indexed. */
@@ -29,9 +34,7 @@ async function readCandidates(work: Work, locationId: string, codes: string[]) {
   const isHere = eq(packages.locationId, locationId);
   const tags = codes.filter(looksLikeTag).map(code => code.toUpperCase());
   const byTag = indexBy(
-    tags.length > 0
-      ? await readPackages(work, and(isHere, anyOf(packages.tag, tags)))
-      : [],
+    await readPackagesByTag(work, locationId, tags),
     pkg => pkg.tag,
   );
   const others = codes.filter(code => !byTag.has(code.toUpperCase()));
@@ -61,9 +64,11 @@ async function readNamed(
 ) {
   const ids = unique(counts.flatMap(count => count[field] ?? []));
   const column = field === 'packageId' ? packages.id : packages.productId;
-  return ids.length > 0
-    ? readPackages(work, everHeldAt(locationId, anyOf(column, ids)))
-    : [];
+  const here =
+    field === 'packageId' ? await readPackagesById(work, locationId, ids) : [];
+  return here.length === ids.length
+    ? here
+    : readPackages(work, everHeldAt(locationId, anyOf(column, ids)));
 }
 
 async function checkRooms(work: Work, audit: Audit, counts: NewCount[]) {

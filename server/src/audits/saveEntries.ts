@@ -31,21 +31,12 @@ export async function toEntries(
   });
 }
 
-/** C1: stores the entries that are not stored yet, and answers with those. */
 export async function saveEntries(
   work: Work,
   audit: Audit,
   entries: CountEntry[],
 ) {
-  const rows = await insertMany(
-    work.tx,
-    countEntries,
-    entries,
-    'on conflict do nothing returning id',
-  );
-  const newIds = new Set(rows.map(row => row.id));
-  // Deleting keeps only the first of an id that is given twice, as the insert does.
-  const added = entries.filter(entry => newIds.delete(entry.id));
-  work.publish(audit.locationId, { counts: added });
-  return added;
+  await insertMany(work.tx, countEntries, entries);
+  work.publish(audit.locationId, { counts: entries });
+  return entries;
 }

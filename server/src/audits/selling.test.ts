@@ -227,6 +227,35 @@ describe('C2: sales during an audit', () => {
     );
   });
 
+  test('a rejected count leaves its package due, and outdates no other count', async ({
+    store,
+    day,
+  }) => {
+    const pkg = await store.addPackage();
+    const lastCountedAt = async () =>
+      (await store.manager.get(`/packages/${pkg.id}`)).lastCountedAt;
+    const first = await day.startAudit();
+    await first.count(pkg, 10);
+    await first.submit();
+    const firstCountedAt = await lastCountedAt();
+
+    const [older, newer] = [await day.startAudit(), await day.startAudit()];
+    await older.count(pkg, 8);
+    await newer.count(pkg, 3);
+    await newer.submitExplained();
+    const { items } = await store.manager.get(
+      `/discrepancies?auditId=${newer.id}`,
+    );
+    await store.manager.post(`/discrepancies/${items[0].id}/reject`, {
+      comment: 'Half the shelf was missed',
+    });
+
+    expect(await lastCountedAt()).toBe(firstCountedAt);
+    expect((await older.line(pkg)).outdated).toBe(false);
+    await older.submitExplained();
+    expect(await older.deltas()).toEqual({ [pkg.id]: -2 });
+  });
+
   test('selling more than was counted asks for a recount', async ({
     store,
     day,

@@ -15,7 +15,6 @@ import { conflict, forbidden } from '../http/errors';
 import type { Work } from '../work';
 import { closeAudit, lockAudit } from './auditRecords';
 import { completeDecidedAudits } from './completion';
-import { markCounted } from './markCounted';
 import { readTally } from './readTally';
 import { saveEntries, toEntries } from './saveEntries';
 
@@ -67,7 +66,6 @@ export async function submitAudit(
   const { counted, owed } = prepareSubmission(tally, submission, work.actor.id);
   if (owed) throw conflict(owed.code, owed.message, { lineIds: owed.lineIds });
 
-  await markCounted(work, tally, counted);
   await recordSubmittedCounts(
     work,
     audit.locationId,

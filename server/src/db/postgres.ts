@@ -19,12 +19,13 @@ export const postgresPool = (
     new pg.Pool({
       connectionString: url,
       max,
+      pipeline: true,
       keepAlive: true,
       keepAliveInitialDelayMillis: 30_000,
       connectionTimeoutMillis: 30_000,
       idleTimeoutMillis: 600_000,
       // Compiling a query takes longer than any of ours takes to run.
-      options: '-c jit=off',
+      options: '-c jit=off -c timezone=UTC -c work_mem=32MB',
     }),
     onIdleError,
   );

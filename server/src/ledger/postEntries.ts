@@ -14,6 +14,7 @@ import {
 import type { Actor } from '../auth/actor';
 import { insertMany, updateMany } from '../db/bulk';
 import { ledgerEntries, packages } from '../db/schema';
+import { together } from '../db/together';
 import { conflict, notFound } from '../http/errors';
 import type { Work } from '../work';
 import { readPackagesById } from './readPackages';
@@ -100,18 +101,15 @@ export async function postEntries(
     return entry;
   });
 
-  await insertMany(work.tx, ledgerEntries, entries);
-  await updateMany(
-    work.tx,
-    packages,
-    changed.map(({ id, quantity, roomId, status, updatedAt }) => ({
-      id,
-      quantity,
-      roomId,
-      status,
-      updatedAt,
-      version,
-    })),
+  await together(
+    insertMany(work.tx, ledgerEntries, entries),
+    updateMany(work.tx, packages, changed, [
+      'quantity',
+      'roomId',
+      'status',
+      'updatedAt',
+      'version',
+    ]),
   );
   work.publish(locationId, { packages: changed });
   return changed;

@@ -3,6 +3,8 @@ import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { api, Package, ParsedQueryOf } from '@dispensary/domain';
 
 import { anyOf, readMany } from '../db/bulk';
+import type { Db } from '../db/connect';
+import { prepared } from '../db/prepared';
 import { afterCursor, atLocation, found, toPage } from '../db/records';
 import { packageDepartures, packages, products } from '../db/schema';
 import type { Work } from '../work';
@@ -21,12 +23,12 @@ export const packageRecordColumns = {
   unitOfMeasure: products.unitOfMeasure,
   category: products.category,
   barcodes: products.barcodes,
-  unitCost: sql<
-    number | null
-  >`coalesce(${packages.unitCost}, ${products.unitCost})`,
+  unitCost: sql`coalesce(${packages.unitCost}, ${products.unitCost})`.mapWith(
+    packages.unitCost,
+  ) as SQL<number | null>,
 };
 
-const selectPackages = ({ tx }: Work, filter: SQL | undefined) =>
+const selectPackages = (tx: Db, filter: SQL | undefined) =>
   tx
     .select(packageRecordColumns)
     .from(packages)
@@ -37,17 +39,30 @@ const selectPackages = ({ tx }: Work, filter: SQL | undefined) =>
 export const readPackages = (
   work: Work,
   filter: SQL | undefined,
-): Promise<Package[]> => readMany(work.tx, selectPackages(work, filter));
+): Promise<Package[]> => readMany(work.tx, selectPackages(work.tx, filter));
 
-export const readPackagesById = (
-  work: Work,
-  locationId: string,
-  ids: readonly string[],
-) =>
-  readPackages(
-    work,
-    and(eq(packages.locationId, locationId), anyOf(packages.id, ids)),
+function packageReaderBy(key: 'id' | 'tag') {
+  // A scan or a sale names one package, which takes less time to read than to plan for.
+  const one = prepared(db =>
+    selectPackages(db, eq(packages[key], sql.placeholder('value'))).prepare(
+      `package_by_${key}`,
+    ),
   );
+  return async (
+    work: Work,
+    locationId: string,
+    values: readonly string[],
+  ): Promise<Package[]> => {
+    if (values.length === 0) return [];
+    const named = await (values.length === 1
+      ? one(work.tx).execute({ value: values[0] })
+      : readPackages(work, anyOf(packages[key], values)));
+    return named.filter(pkg => pkg.locationId === locationId);
+  };
+}
+
+export const readPackagesById = packageReaderBy('id');
+export const readPackagesByTag = packageReaderBy('tag');
 
 export async function findPackage(work: Work, id: string | undefined) {
   const [item] = id ? await readPackages(work, eq(packages.id, id)) : [];
@@ -77,7 +92,7 @@ export async function listPackages(
   return toPage(
     await readMany(
       work.tx,
-      selectPackages(work, filter)
+      selectPackages(work.tx, filter)
         .orderBy(packages.id)
         .limit(limit + 1),
     ),

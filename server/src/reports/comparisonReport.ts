@@ -35,12 +35,17 @@ interface Compared {
 /** Each package's latest count that stands, carried forward by the movements since. */
 async function readShelf({ tx }: Work, locationId: string) {
   const { packageId, rawQty, countedAt, outdated, rejected } = submittedCounts;
+  const held = tx
+    .select({ id: packages.id })
+    .from(packages)
+    .where(eq(packages.locationId, locationId));
   const latest = tx
     .selectDistinctOn([packageId], { packageId, rawQty, countedAt })
     .from(submittedCounts)
     .where(
       and(
         eq(submittedCounts.locationId, locationId),
+        inArray(packageId, held),
         not(outdated),
         not(rejected),
       ),

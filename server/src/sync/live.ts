@@ -5,7 +5,6 @@ import {
   CHANGE_KINDS,
   type Changes,
   type ClientEvents,
-  indexById,
 } from '@dispensary/domain';
 
 import type { Actor } from '../auth/actor';
@@ -21,15 +20,12 @@ export const channels = {
 };
 
 function eventsOf(changes: Partial<Changes>[]) {
-  return CHANGE_KINDS.flatMap(kind => {
+  return CHANGE_KINDS.map(kind => {
     // A record changed twice in one transaction is sent once, as it ended.
-    const records = indexById(
-      changes.flatMap<{ id: string }>(change => change[kind] ?? []),
-    );
-    return Array.from(records.values(), record => ({
-      name: CHANGE_EVENTS[kind],
-      record,
-    }));
+    const byId = new Map<string, object>();
+    for (const change of changes)
+      for (const record of change[kind] ?? []) byId.set(record.id, record);
+    return { name: CHANGE_EVENTS[kind], byId };
   });
 }
 
@@ -50,10 +46,11 @@ export function createLive() {
     announce(locationId: string, version: number, changes: Partial<Changes>[]) {
       const channel = io.to(channels.location(locationId));
       const events = eventsOf(changes);
-      const records = events.length;
+      const records = events.reduce((sum, { byId }) => sum + byId.size, 0);
       if (records <= MAX_EVENTS)
-        for (const { name, record } of events)
-          channel.emit(name, record, version);
+        for (const { name, byId } of events)
+          for (const record of byId.values())
+            channel.emit(name, record, version);
       channel.emit('location.advanced', { locationId, version, records });
     },
     organizationChanged(orgId: string) {

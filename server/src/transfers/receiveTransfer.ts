@@ -10,8 +10,8 @@ import {
 
 import { recordSubmittedCounts } from '../approvals/recordSubmittedCounts';
 import { getActiveRoom } from '../catalog/rooms';
+import { found } from '../db/records';
 import { invalid } from '../http/errors';
-import { describePackages } from '../ledger/describePackages';
 import { relocatePackages } from '../ledger/relocatePackages';
 import type { Work } from '../work';
 import { lockTransfer, saveTransfer, wrongState } from './saveTransfer';
@@ -75,30 +75,25 @@ export async function receiveTransfer(
       })),
     ),
   );
-  await describePackages(
-    work,
-    toLocationId,
-    transfer.lines.map(line => ({
-      id: line.packageId,
-      lastCountedAt: work.now,
-    })),
-  );
   await recordSubmittedCounts(
     work,
     toLocationId,
-    counted.map(({ line, count: { receivedQty, ...count } }) => ({
-      ...count,
-      transferId: id,
-      roomId,
-      // A sale reported late may have changed the book on the way.
-      expectedQty: arrived.get(line.packageId)?.quantity ?? line.sentQty,
-      rawQty: receivedQty,
-      countedQty: receivedQty,
-      missing: receivedQty === 0,
-      countedAt: work.now,
-      countedBy: work.actor.id,
-      countedByName: work.actor.displayName,
-    })),
+    counted.map(({ line, count: { receivedQty, ...count } }) => {
+      const pkg = found([arrived.get(line.packageId)], 'Package');
+      return {
+        ...count,
+        pkg,
+        transferId: id,
+        // A sale reported late may have changed the book on the way.
+        expectedQty: pkg.quantity,
+        rawQty: receivedQty,
+        countedQty: receivedQty,
+        missing: receivedQty === 0,
+        countedAt: work.now,
+        countedBy: work.actor.id,
+        countedByName: work.actor.displayName,
+      };
+    }),
   );
 
   return saveTransfer(work, {

@@ -17,6 +17,7 @@ const SETTINGS = [
   'work_mem=32MB',
   'max_wal_size=256MB',
   'random_page_cost=1.1',
+  'timezone=UTC',
 ];
 
 const report = (message: EngineReport) => parentPort?.postMessage(message);

@@ -35,6 +35,7 @@ export async function openEmbeddedDatabase(
     database: 'postgres',
     ssl: false,
     max: 1,
+    pipeline: true,
     idleTimeoutMillis: 0,
     // Asking the pool from inside a transaction fails instead of hanging.
     connectionTimeoutMillis: 30_000,

@@ -46,7 +46,6 @@ export const submittedCounts = pgTable(
   },
   table => [
     primaryKey({ columns: [table.packageId, table.id] }),
-    index('submitted_counts_time').on(table.locationId, table.countedAt),
     index('submitted_counts_audit').on(table.auditId),
   ],
 );

@@ -102,7 +102,7 @@ export const packages = pgTable(
   // No index holds a column that a sale or count changes, which keeps updates cheap.
   table => [
     uniqueIndex('packages_tag').on(table.tag, table.orgId),
-    index('packages_location').on(table.locationId),
+    index('packages_location').on(table.locationId, table.id),
     index('packages_product').on(table.productId),
     check('packages_not_negative', sql`${table.quantity} >= 0`),
     check(

@@ -88,7 +88,7 @@ export function ReviewSummary({ tally }: { tally: Tally }) {
         <Banner
           tone="warning"
           title={`${countOf(outdated, 'count is', 'counts are')} outdated`}
-          message="A later count was already submitted. Unless that one was rejected, this one makes no discrepancy."
+          message="A later count was already submitted, so this one makes no discrepancy."
         />
       )}
     </>
