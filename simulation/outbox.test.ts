@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
 
+import { backoffMs, scheduleTimeout } from '@/data/Platform';
+
 import { addTestStore } from '../server/test/testStore';
 import { countsOnServer, failing, idsOf, test } from './support/deviceTest';
 import { expireToken, newSession } from './support/sessions';
@@ -290,7 +292,11 @@ test('a request that keeps failing while the server answers waits for its backof
   newDevice,
   store,
 }) => {
-  const phone = newDevice({ schedule: () => () => {} });
+  // No backoff ever ends.
+  const phone = newDevice({
+    schedule: (task, delayMs) =>
+      delayMs < backoffMs(0) ? scheduleTimeout(task, delayMs) : () => {},
+  });
   await phone.signIn(store.associate, store.locationId);
   let tries = 0;
   phone.send = request => {

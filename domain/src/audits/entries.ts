@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import type { CountEntry, EntryKind } from './records';
 import type { NewCount } from './requests';
 
@@ -57,6 +58,31 @@ export const lineIdOf = (
   entry: Pick<EntryDraft, 'packageId' | 'productId' | 'code'>,
 ) => entry.packageId ?? entry.productId ?? unmatchedLineId(entry.code);
 
+export interface StandingEntries {
+  byLine: Map<string, CountEntry[]>;
+  lineIdByUnit: Map<string, string>;
+  /** From an unmatched line's id to its package's. */
+  links: Map<string, string | null>;
+  withdrawn: Set<string>;
+}
+
+/** Puts entries on their lines, and gives the ids of those lines. */
+function place(
+  { byLine, lineIdByUnit, links }: StandingEntries,
+  entries: CountEntry[],
+) {
+  const groups = groupBy(entries, entry => {
+    const ownId = lineIdOf(entry);
+    return links.get(ownId) ?? ownId;
+  });
+  groups.forEach((group, id) => {
+    for (const { unitId } of group) if (unitId) lineIdByUnit.set(unitId, id);
+    const line = byLine.get(id)?.concat(group) ?? group;
+    byLine.set(id, line.length > 1 ? line.sort(inCountOrder) : line);
+  });
+  return [...groups.keys()];
+}
+
 /**
  * The entries that still stand, by line and in order: none withdrawn, each
  * Retail ID once (C5), and linked codes on their package's line (C8).
@@ -83,20 +109,42 @@ export function standingEntries(entries: readonly CountEntry[]) {
     if (!rival || hasBetterClaim(entry, rival)) units.set(entry.unitId, entry);
   }
 
-  const byLine = new Map<string, CountEntry[]>();
-  const lineIdByUnit = new Map<string, string>();
-  for (const entry of live) {
-    if (entry.unitId && units.get(entry.unitId) !== entry) continue;
-    const ownId = lineIdOf(entry);
-    const id = links.get(ownId) ?? ownId;
-    if (entry.unitId) lineIdByUnit.set(entry.unitId, id);
-    const line = byLine.get(id);
-    if (line) line.push(entry);
-    else byLine.set(id, [entry]);
-  }
-  for (const line of byLine.values())
-    if (line.length > 1) line.sort(inCountOrder);
-  return { byLine, lineIdByUnit, links };
+  const standing: StandingEntries = {
+    byLine: new Map(),
+    lineIdByUnit: new Map(),
+    links,
+    withdrawn,
+  };
+  place(
+    standing,
+    live.filter(entry => !entry.unitId || units.get(entry.unitId) === entry),
+  );
+  return standing;
+}
+
+/** Adds entries without going through the earlier ones again. Undefined if one bears on those. */
+export function extendStanding(earlier: StandingEntries, added: CountEntry[]) {
+  const live = added.filter(entry => !isAttendance(entry));
+  const unitIds = live.flatMap(entry => entry.unitId ?? []);
+  if (
+    live.some(
+      entry =>
+        isWithdrawal(entry) ||
+        entry.kind === 'link' ||
+        earlier.withdrawn.has(entry.id),
+    ) ||
+    unitIds.some(unitId => earlier.lineIdByUnit.has(unitId)) ||
+    new Set(unitIds).size < unitIds.length
+  )
+    return undefined;
+  if (live.length === 0) return { standing: earlier, lineIds: [] };
+
+  const standing = {
+    ...earlier,
+    byLine: new Map(earlier.byLine),
+    lineIdByUnit: new Map(earlier.lineIdByUnit),
+  };
+  return { standing, lineIds: place(standing, live) };
 }
 
 /** Of two scans of one unit, the one that found its package counts, or else the first. */

@@ -5,9 +5,9 @@ import { formatRetailId, StockIndex } from '../codes';
 import { entryDrafts, planScan, startedAudit, Tally, toCountEntry } from '.';
 import { aPackage } from './testing';
 
-function vaultAudit(packages) {
+function vaultAudit(packages, blind = false) {
   const audit = startedAudit(
-    { id: 'audit', locationId: 'main', roomId: 'vault', startedAt: '' },
+    { id: 'audit', locationId: 'main', roomId: 'vault', startedAt: '', blind },
     { id: 'a', name: 'A' },
   );
   const counting = {
@@ -24,7 +24,7 @@ function vaultAudit(packages) {
         {
           ...draft,
           id: `entry-${position}`,
-          countedAt: '2027-01-02T09:00:00.000Z',
+          countedAt: draft.countedAt ?? '2027-01-02T09:00:00.000Z',
         },
         {
           auditId: audit.id,
@@ -172,6 +172,54 @@ test('C1: lines depend neither on the order that entries arrive in, nor on the p
         pick(['a', 'b'], n >> 2),
       ),
     (audit, n) => audit.record(entryDrafts.undo(pick(audit.tally.entries, n))),
+    (audit, n) =>
+      audit.record({
+        kind: 'link',
+        code: 'unknown',
+        packageId: pick(packages, n).id,
+      }),
+    // A sale reaches a device as a change and as its package, in either order.
+    (audit, n) => {
+      const { tally } = audit;
+      const sale = {
+        id: n,
+        packageId: pick(packages, n).id,
+        kind: 'sale',
+        change: -1,
+        occurredAt: '2027-01-02T10:00:00.000Z',
+      };
+      audit.tally = new Tally(
+        { ...tally, changes: [...tally.changes, sale] },
+        tally,
+      );
+    },
+    (audit, n) => {
+      const { tally } = audit;
+      const changed = tally.stock.packages.map(pkg =>
+        pkg.id === pick(packages, n).id
+          ? { ...pkg, quantity: 1 + (n % 3) }
+          : pkg,
+      );
+      audit.tally = new Tally(
+        { ...tally, stock: new StockIndex(changed, tally.stock) },
+        tally,
+      );
+    },
+    // An undo can arrive before its entry, and any entry can arrive late.
+    audit =>
+      audit.record({
+        kind: 'undo',
+        code: '',
+        targetIds: [`entry-${audit.tally.entries.length + 1}`],
+      }),
+    (audit, n) =>
+      audit.record(
+        {
+          ...pick([entryDrafts.finish(), entryDrafts.total(single, 1)], n),
+          countedAt: '2027-01-02T08:00:00.000Z',
+        },
+        pick(['a', 'b'], n >> 2),
+      ),
     ...['recount', 'skip', 'missing', 'add'].map(
       name => (audit, n) =>
         audit.record(entryDrafts[name](audit.tally.lines[n % 3], audit.tally)),
@@ -181,18 +229,19 @@ test('C1: lines depend neither on the order that entries arrive in, nor on the p
     Object.fromEntries(lines.map(line => [line.id, line]));
   const property = fc.property(
     fc.array(fc.tuple(fc.nat(), fc.nat()), { maxLength: 30, size: 'max' }),
-    steps => {
-      const audit = vaultAudit(packages);
+    fc.boolean(),
+    (steps, blind) => {
+      const audit = vaultAudit(packages, blind);
       audit.scan(twin.sku);
-      for (const [action, n] of steps) pick(actions, action)(audit, n);
-      expect(
-        byId(
-          new Tally({
-            ...audit.tally,
-            entries: audit.tally.entries.toReversed(),
-          }),
-        ),
-      ).toEqual(byId(audit.tally));
+      for (const [action, n] of steps) {
+        pick(actions, action)(audit, n);
+        const afresh = new Tally({
+          ...audit.tally,
+          entries: audit.tally.entries.toReversed(),
+        });
+        expect(byId(audit.tally)).toEqual(byId(afresh));
+        expect(audit.tally.progress).toEqual(afresh.progress);
+      }
     },
   );
   fc.assert(property, { seed: 1, numRuns: 300 });

@@ -1,8 +1,14 @@
 import type { Package } from '../catalog/records';
 import type { StockIndex } from '../codes/stockIndex';
-import { groupBy } from '../collections';
+import { groupBy, unique } from '../collections';
 import { type Counter, countersOf, linesEditedAfterFinish } from './counters';
-import { isCount, standingEntries, unmatchedLineId } from './entries';
+import {
+  extendStanding,
+  isCount,
+  type StandingEntries,
+  standingEntries,
+  unmatchedLineId,
+} from './entries';
 import {
   isCounted,
   isOutstanding,
@@ -32,9 +38,11 @@ interface Derivation {
 
 const NONE: readonly never[] = [];
 
+const startsWith = <T>(items: readonly T[], start: readonly T[]) =>
+  items === start || start.every((item, index) => item === items[index]);
+
 const sameItems = <T>(a: readonly T[], b: readonly T[]) =>
-  a === b ||
-  (a.length === b.length && a.every((item, index) => item === b[index]));
+  a.length === b.length && startsWith(a, b);
 
 /** C1: an audit's lines at one moment, derived from its entries. */
 export class Tally {
@@ -50,11 +58,13 @@ export class Tally {
   /** Whether a package is where this audit looks. */
   readonly covers: (pkg: Package) => boolean;
 
-  private readonly standing: ReturnType<typeof standingEntries>;
+  private readonly standing: StandingEntries;
   private readonly changesByPackage: Map<string, StockChange[]>;
   private readonly edited: Set<string>;
   /** By the package's position in the stock, since a scan has no time to fill a map. */
   private readonly derivations: (Derivation | undefined)[];
+  /** The lines with entries that are not of a package in the stock. */
+  private readonly otherIds: string[];
   /** Product lines, the lines that they verify, unmatched lines and those of departed packages. */
   private readonly otherLines = new Map<string, AuditLine>();
 
@@ -69,19 +79,56 @@ export class Tally {
     this.changes = changes;
     this.covers = scopeFilter(audit);
     this.counters = countersOf(entries);
-    this.standing = standingEntries(entries);
-    this.changesByPackage = groupBy(changes, change => change.packageId);
+    this.changesByPackage =
+      previous?.changes === changes
+        ? previous.changesByPackage
+        : groupBy(changes, change => change.packageId);
     this.edited = linesEditedAfterFinish(
       audit.blind ? entries : NONE,
       this.counters,
     );
 
     const reusable = previous?.audit.id === audit.id ? previous : undefined;
-    this.derivations = stock.packages.map((pkg, position) =>
-      this.derive(pkg, reusable?.derivations[position]),
-    );
-    for (const [id, own] of this.standing.byLine) {
-      if (stock.get(id)) continue;
+    const extended =
+      reusable && startsWith(entries, reusable.entries)
+        ? extendStanding(
+            reusable.standing,
+            entries.slice(reusable.entries.length),
+          )
+        : undefined;
+    this.standing = extended?.standing ?? standingEntries(entries);
+
+    const isOther = (id: string) => !stock.get(id);
+    if (
+      extended &&
+      reusable?.audit === audit &&
+      reusable.stock === stock &&
+      reusable.changes === changes
+    ) {
+      // After a scan, only its own line needs looking at.
+      this.derivations = reusable.derivations.slice();
+      for (const id of [...extended.lineIds, ...this.edited]) {
+        const position = stock.positionOf(id) ?? -1;
+        const pkg = stock.packages[position];
+        if (pkg)
+          this.derivations[position] = this.derive(
+            pkg,
+            this.derivations[position],
+          );
+      }
+      this.otherIds = unique([
+        ...reusable.otherIds,
+        ...extended.lineIds.filter(isOther),
+      ]);
+    } else {
+      this.derivations = stock.packages.map((pkg, position) =>
+        this.derive(pkg, reusable?.derivations[position]),
+      );
+      this.otherIds = [...this.standing.byLine.keys()].filter(isOther);
+    }
+
+    for (const id of this.otherIds) {
+      const own = this.entriesOf(id);
       if (own.some(entry => entry.packageId))
         this.otherLines.set(
           id,
@@ -95,7 +142,11 @@ export class Tally {
     this.lines = [];
     for (const derived of this.derivations) {
       if (!derived) continue;
-      const line = this.otherLines.get(derived.line.id) ?? derived.line;
+      const line =
+        (isOutstanding(derived.line) &&
+          this.otherLines.size > 0 &&
+          this.otherLines.get(derived.line.id)) ||
+        derived.line;
       this.lines.push(line);
       if (line.state !== 'away') this.progress.total += 1;
       if (isCounted(line)) this.progress.counted += 1;

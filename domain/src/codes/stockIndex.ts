@@ -17,24 +17,27 @@ type KeyName = keyof typeof KEYS;
 
 const hasSameKeys = (a: Package, b: Package | undefined) =>
   a === b ||
-  (b !== undefined &&
+  (a.id === b?.id &&
     Object.values(KEYS).every(keysOf => keysOf(a).join() === keysOf(b).join()));
 
 /** One location's packages, by every code that they answer to. */
 export class StockIndex {
   readonly packages: readonly Package[];
-  private readonly positions = new Map<string, number>();
+  private readonly positions: Map<string, number>;
   private readonly idsByKey: Partial<Record<KeyName, Map<string, string[]>>>;
 
   /** Given the previous index, a change of quantity or room keeps its code tables. */
   constructor(packages: readonly Package[], previous?: StockIndex) {
     this.packages = packages;
-    packages.forEach((pkg, position) => this.positions.set(pkg.id, position));
-    this.idsByKey =
+    const isAlike =
       previous?.packages.length === packages.length &&
-      packages.every(pkg => hasSameKeys(pkg, previous.get(pkg.id)))
-        ? previous.idsByKey
-        : {};
+      packages.every((pkg, position) =>
+        hasSameKeys(pkg, previous.packages[position]),
+      );
+    this.positions = isAlike ? previous.positions : new Map();
+    this.idsByKey = isAlike ? previous.idsByKey : {};
+    if (!isAlike)
+      packages.forEach((pkg, position) => this.positions.set(pkg.id, position));
   }
 
   /** Its index in `packages`. */

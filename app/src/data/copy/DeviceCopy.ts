@@ -14,9 +14,18 @@ import {
   createTables,
 } from './tables';
 
+function holdsOnlyCounts({ from, to, changes }: Segment) {
+  const { counts = [], ...others } = changes;
+  return (
+    new Set(counts.map(({ version }) => version)).size === to - from &&
+    Object.values(others).every(records => records.length === 0)
+  );
+}
+
 /** One location's records as of one of its versions, in memory and on disk. */
 export class DeviceCopy {
   readonly tables = createTables();
+  /** Fires when the location has changed by more than entries in open audits. */
   readonly advanced = new Signal();
   /** Null until the first download. */
   version: number | null = null;
@@ -96,7 +105,7 @@ export class DeviceCopy {
     this.version = segment.to;
     this.save(segment);
     commitTables(this.tables);
-    this.advanced.emit();
+    if (!holdsOnlyCounts(segment)) this.advanced.emit();
   }
 
   private save(segment: Segment) {

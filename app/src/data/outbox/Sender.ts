@@ -11,6 +11,9 @@ import type { Outbox, Queued } from './Outbox';
 // A server that fails on one operation must not hold up the rest for ever.
 const TRIES_ON_SERVER_ERROR = 5;
 
+// A scan is drawn before it is sent, and a quick run of scans shares a request.
+const SEND_AFTER_MS = 100;
+
 const isTemporary = ({ kind, status = 0 }: ApiFailure) =>
   kind !== 'refused' || [401, 408, 429].includes(status) || status > 500;
 
@@ -68,9 +71,10 @@ export class Sender {
   /** Flushes in the background. A failure has already scheduled the next try. */
   readonly start = () => void this.flush().catch(() => undefined);
 
-  /** Like `start`, but keeps to a backoff that is under way. */
+  /** Starts soon, or keeps to a backoff that is under way. */
   nudge() {
-    if (!this.parts.timer.isSet) this.start();
+    const { timer } = this.parts;
+    if (!timer.isSet && !this.stopped) timer.set(this.start, SEND_AFTER_MS);
   }
 
   stop() {
