@@ -59,5 +59,11 @@ option {
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+}
+/* This does the same, but restyles everything on the screen. */
+@supports not (content-visibility: hidden) {
+  [aria-hidden='true'][style*='display: none'] {
+    visibility: hidden;
+  }
 }

@@ -8,7 +8,7 @@ import {
 } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { fonts, useColors, useIsDark } from '@/theme';
+import { fonts, ground, useColors, useIsDark } from '@/theme';
 
 import { ActionSheetHost } from './ActionSheet';
 import { Layer } from './Layer';
@@ -29,7 +29,7 @@ export function KitProvider({ children }: PropsWithChildren) {
   }, [isDark, colors]);
 
   return (
-    <SafeAreaProvider style={{ backgroundColor: colors.page }}>
+    <SafeAreaProvider style={ground(colors.page)}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ThemeProvider theme={theme}>
         <ActionSheetHost>

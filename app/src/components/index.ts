@@ -17,6 +17,7 @@ export * from './Input';
 export * from './InputRow';
 export * from './Inset';
 export * from './KitProvider';
+export * from './memoPressable';
 export * from './Modal';
 export * from './PickerRow';
 export * from './ProgressBar';

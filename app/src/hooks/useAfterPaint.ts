@@ -7,8 +7,15 @@ import { useEffect, useState } from 'react';
 export function useAfterPaint<Value>(value: Value, initial = value) {
   const [shown, setShown] = useState(initial);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => setShown(value));
-    return () => cancelAnimationFrame(frame);
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    // A frame's callbacks run before its paint, so the timeout is what comes after.
+    const frame = requestAnimationFrame(() => {
+      timeout = setTimeout(() => setShown(value), 0);
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timeout);
+    };
   }, [value]);
   return shown;
 }

@@ -5,7 +5,15 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 
 import { Icon, type IconName, Sheet, Text, Touchable } from '@/components';
 import { LookUp } from '@/features/stock/components/LookUp';
-import { radius, size, space, tint, useColors, useIsDesk } from '@/theme';
+import {
+  ground,
+  radius,
+  size,
+  space,
+  tint,
+  useColors,
+  useIsDesk,
+} from '@/theme';
 
 import { navigate, tabRoute } from './actions';
 import { screensByStage } from './registry';
@@ -60,7 +68,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={[
                 styles.tab,
                 !isDesk && tab === 'Stock' && bar.afterScan,
-                isDesk && isCurrent && { backgroundColor: tint(colors.accent) },
+                isDesk && isCurrent && ground(tint(colors.accent)),
               ]}
             >
               <Icon name={icons[tab]} tone={tone} size={24} />
@@ -78,7 +86,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <Touchable
         aria-label="Scan"
         onPress={() => setIsLookingUp(true)}
-        style={[styles.scan, { backgroundColor: colors.scan }]}
+        style={[styles.scan, ground(colors.scan)]}
       >
         <Icon name="scan" color={colors.onScan} size={24} />
         {isDesk && (

@@ -1,5 +1,4 @@
 import { createContext, useContext } from 'react';
-import Color from 'color';
 
 const light = {
   page: '#F2F2F6',
@@ -69,6 +68,3 @@ export type Tone =
 
 export const toneColor = (colors: Colors, tone: Tone) =>
   colors[tone === 'default' ? 'text' : tone];
-
-/** A wash of a colour, on which that colour's text stays readable. */
-export const tint = (color: string) => Color(color).alpha(0.1).string();

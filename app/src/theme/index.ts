@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './metrics';
+export * from './paint';
 export * from './SchemeProvider';
 export * from './typography';

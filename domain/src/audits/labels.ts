@@ -1,3 +1,4 @@
+import { formatCount } from '../wording';
 import type { Audit } from './records';
 
 export const AUDIT_STATUS_LABELS: Record<Audit['status'], string> = {
@@ -25,7 +26,7 @@ export const auditTitle = (
 
 /** "199 of 200". */
 export const formatProgress = (counted: number, total: number) =>
-  `${counted.toLocaleString('en-US')} of ${total.toLocaleString('en-US')}`;
+  `${formatCount(counted)} of ${formatCount(total)}`;
 
 /** C3: submitted with packages skipped. */
 export const isPartialAudit = (audit: Audit) =>

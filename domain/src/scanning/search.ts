@@ -1,6 +1,5 @@
 import type { Package } from '../catalog/records';
-import { groupBy } from '../collections';
-import { compareNames } from '../wording';
+import { sortByName } from '../wording';
 
 export type Searchable = Pick<Package, 'productName' | 'tag'> &
   Partial<Pick<Package, 'sku' | 'barcodes'>>;
@@ -54,12 +53,10 @@ export function searchPackages<T extends Searchable>(
   return byTagEnd.concat(byDescription, byTagPart);
 }
 
-/** By product name, then tag. Collating is slow, so each name is collated once. */
-export function sortPackages<T extends Searchable>(items: readonly T[]) {
-  const byName = groupBy(items, item => item.productName);
-  return [...byName.keys()]
-    .sort(compareNames)
-    .flatMap(
-      name => byName.get(name)?.sort((a, b) => (a.tag < b.tag ? -1 : 1)) ?? [],
-    );
-}
+/** By product name, then tag. */
+export const sortPackages = <T extends Searchable>(items: readonly T[]) =>
+  sortByName(
+    items,
+    item => item.productName,
+    (a, b) => (a.tag < b.tag ? -1 : 1),
+  );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, tint, type Tone, toneColor, useColors } from '@/theme';
+import { ground, radius, tint, type Tone, toneColor, useColors } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
@@ -14,7 +14,7 @@ export interface BadgeProps {
 export function Badge({ label, tone = 'secondary', icon }: BadgeProps) {
   const backgroundColor = tint(toneColor(useColors(), tone));
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
+    <View style={[styles.badge, ground(backgroundColor)]}>
       {icon && <Icon name={icon} tone={tone} size={13} />}
       <Text variant="caption" tone={tone} style={styles.label}>
         {label}

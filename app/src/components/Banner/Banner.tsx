@@ -1,7 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 
-import { radius, space, tint, type Tone, toneColor, useColors } from '@/theme';
+import {
+  ground,
+  radius,
+  space,
+  tint,
+  type Tone,
+  toneColor,
+  useColors,
+} from '@/theme';
 
 import { Button } from '../Button';
 import { Icon, type IconName, toneIcons } from '../Icon';
@@ -31,7 +39,7 @@ export function Banner({
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, usePageMargins(space.lg), { backgroundColor }]}
+      style={[styles.banner, usePageMargins(space.lg), ground(backgroundColor)]}
     >
       <View style={styles.icon}>
         <Icon name={icon ?? toneIcons[tone] ?? 'info'} tone={tone} size={20} />

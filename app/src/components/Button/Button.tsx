@@ -1,9 +1,18 @@
 import { createContext, type PropsWithChildren, useContext } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { type Colors, radius, size as sizes, space, useColors } from '@/theme';
+import {
+  type Colors,
+  ground,
+  ink,
+  radius,
+  size as sizes,
+  space,
+  useColors,
+} from '@/theme';
 
 import { Icon } from '../Icon';
+import { memoPressable } from '../memoPressable';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { Action } from '../types';
@@ -27,7 +36,7 @@ export interface ButtonProps extends Action {
   accessibilityLabel?: string;
 }
 
-export function Button({
+export const Button = memoPressable(function Button({
   label,
   onPress,
   icon,
@@ -53,7 +62,7 @@ export function Button({
         styles[size],
         isScan && styles.scan,
         (grow ?? (isInRow && size === 'regular')) && styles.grow,
-        { backgroundColor: fill },
+        ground(fill),
       ]}
     >
       {loading ? (
@@ -64,13 +73,13 @@ export function Button({
       <Text
         variant={isScan ? 'heading' : variant}
         align="center"
-        style={[styles.label, isScan && styles.scanLabel, { color }]}
+        style={[styles.label, isScan && styles.scanLabel, ink(color)]}
       >
         {label}
       </Text>
     </Touchable>
   );
-}
+});
 
 export function ButtonRow({ children }: PropsWithChildren) {
   return (

@@ -1,17 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import type { PropsWithChildren } from 'react';
 
-import { space, useColors } from '@/theme';
+import { ground, size, space, useColors } from '@/theme';
 
 import { Padded } from '../Inset';
 
 /** Every row draws the line above it, and its card clips the first one away. */
-export function Hairline({ inset = space.lg }: { inset?: number }) {
+export function Hairline({ afterIcon }: { afterIcon?: boolean }) {
   return (
     <View
       style={[
         styles.hairline,
-        { marginLeft: inset, backgroundColor: useColors().separator },
+        afterIcon && styles.afterIcon,
+        ground(useColors().separator),
       ]}
     />
   );
@@ -28,7 +29,12 @@ export function Cell({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  hairline: { height: StyleSheet.hairlineWidth, opacity: 0.6 },
+  hairline: {
+    height: StyleSheet.hairlineWidth,
+    marginLeft: space.lg,
+    opacity: 0.6,
+  },
+  afterIcon: { marginLeft: space.lg + size.iconTile + space.md },
   cell: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -1,6 +1,6 @@
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
-import { space, useColors } from '@/theme';
+import { ground, space, useColors } from '@/theme';
 
 import { Button, ButtonRow } from '../Button';
 import { createSignal, useSignal } from '../signal';
@@ -50,7 +50,7 @@ export function ConfirmDialog() {
       aria-label={title}
       onRequestClose={() => answer(false)}
     >
-      <View style={[styles.stage, { backgroundColor: colors.backdrop }]}>
+      <View style={[styles.stage, ground(colors.backdrop)]}>
         <View
           role="alertdialog"
           aria-label={title}

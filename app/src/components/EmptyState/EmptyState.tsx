@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, useColors } from '@/theme';
+import { ground, radius, space, useColors } from '@/theme';
 
 import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
@@ -19,7 +19,7 @@ export function EmptyState({ title, message, icon, action }: EmptyStateProps) {
   return (
     <View style={styles.empty}>
       {icon && (
-        <View style={[styles.icon, { backgroundColor: colors.fill }]}>
+        <View style={[styles.icon, ground(colors.fill)]}>
           <Icon name={icon} tone="secondary" size={28} />
         </View>
       )}

@@ -1,19 +1,14 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { radius, size, space, useColors } from '@/theme';
+import { ground, ink, radius, size, space, useColors } from '@/theme';
 
 import { usePageMargins } from '../Inset';
+import { RadioGroup } from '../RadioGroup';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import type { ChoiceProps } from '../types';
 
 /** One choice among more options than a segmented control can hold. */
-export function FilterChips<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>) {
+export function FilterChips<Value extends string>(props: ChoiceProps<Value>) {
   const colors = useColors();
   const margins = usePageMargins(space.md);
   return (
@@ -23,42 +18,23 @@ export function FilterChips<Value extends string>({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View
-          role="radiogroup"
-          aria-label={label}
+        <RadioGroup
+          {...props}
           style={[styles.chips, margins]}
-        >
-          {options.map(option => {
-            const isChosen = option.value === value;
-            return (
-              <Touchable
-                key={option.value}
-                role="radio"
-                aria-checked={isChosen}
-                onPress={() => onChange(option.value)}
-                style={styles.target}
-              >
-                <View
-                  style={[
-                    styles.chip,
-                    {
-                      backgroundColor: isChosen
-                        ? colors.accentFill
-                        : colors.fill,
-                    },
-                  ]}
-                >
-                  <Text
-                    variant="label"
-                    style={isChosen && { color: colors.onAccent }}
-                  >
-                    {option.label}
-                  </Text>
-                </View>
-              </Touchable>
-            );
-          })}
-        </View>
+          optionStyle={styles.target}
+          renderFace={(label, isChosen) => (
+            <View
+              style={[
+                styles.chip,
+                ground(isChosen ? colors.accentFill : colors.fill),
+              ]}
+            >
+              <Text variant="label" style={isChosen && ink(colors.onAccent)}>
+                {label}
+              </Text>
+            </View>
+          )}
+        />
       </ScrollView>
     </View>
   );

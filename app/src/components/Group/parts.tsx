@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { PropsWithChildren } from 'react';
 
-import { radius, space, useColors } from '@/theme';
+import { ground, radius, space, useColors } from '@/theme';
 
 import { Button } from '../Button';
 import { usePageMargins } from '../Inset';
@@ -71,7 +71,7 @@ export function Card({
         usePageMargins(0),
         isFirst && styles.top,
         isLast && styles.bottom,
-        { backgroundColor: useColors().card },
+        ground(useColors().card),
       ]}
     >
       <View style={isFirst && styles.withoutHairline}>{children}</View>

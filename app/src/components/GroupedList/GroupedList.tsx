@@ -76,6 +76,9 @@ const typeOf = (entry: { type: string }) => entry.type;
 // A row added on top, such as the latest scan, must push the others down.
 const keepOffset = { disabled: true };
 
+// By default the list measures again after every two rows.
+const drawScreenfulAtOnce = { initialDrawBatchSize: 12 };
+
 const isSameElement = (a: ReactNode, b: ReactNode) =>
   isValidElement(a) &&
   isValidElement(b) &&
@@ -136,6 +139,7 @@ function List<Item>({
       ref={list}
       data={entries}
       drawDistance={drawDistance}
+      overrideProps={drawScreenfulAtOnce}
       renderItem={renderEntry}
       getItemType={typeOf}
       keyExtractor={entry =>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radius, size, type Tone } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
+import { memoPressable } from '../memoPressable';
 import { Touchable } from '../Touchable';
 import type { Action } from '../types';
 
@@ -11,7 +12,7 @@ export interface IconButtonProps extends Action {
   tone?: Tone;
 }
 
-export function IconButton({
+export const IconButton = memoPressable(function IconButton({
   icon,
   label,
   onPress,
@@ -29,7 +30,7 @@ export function IconButton({
       <Icon name={icon} tone={tone} size={icon === 'back' ? 32 : 24} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, size, space, useColors, useIsDesk } from '@/theme';
+import { ground, radius, size, space, useColors, useIsDesk } from '@/theme';
 
 import { Button } from '../Button';
 import { ScreenChromeContext } from '../Screen/chrome';
@@ -46,7 +46,7 @@ export function ModalCard({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.stage, { backgroundColor: colors.backdrop }]}
+      style={[styles.stage, ground(colors.backdrop)]}
     >
       <Pressable
         aria-hidden

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, type Tone, toneColor, useColors } from '@/theme';
+import { ground, radius, type Tone, toneColor, useColors } from '@/theme';
 
 export interface ProgressBarProps {
   /** Spoken, not drawn. */
@@ -27,7 +27,7 @@ export const ProgressBar = memo(function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percent)}
-      style={[styles.bar, { backgroundColor: colors.pressed }]}
+      style={[styles.bar, ground(colors.pressed)]}
     >
       <View
         style={[

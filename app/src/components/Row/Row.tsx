@@ -1,12 +1,13 @@
 import { Dimensions, StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 
-import { size, space, tint, type Tone, useColors } from '@/theme';
+import { ground, size, space, tint, type Tone, useColors } from '@/theme';
 
 import { Badge, type BadgeProps } from '../Badge';
 import { Hairline } from '../Cell';
 import { Icon } from '../Icon';
 import { Padded } from '../Inset';
+import { memoPressable } from '../memoPressable';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { RowIcon, type RowIconProps } from './RowIcon';
@@ -124,7 +125,7 @@ function RowContent({
   );
 }
 
-export function Row(props: RowProps) {
+export const Row = memoPressable(function Row(props: RowProps) {
   const {
     icon,
     trailing,
@@ -137,8 +138,8 @@ export function Row(props: RowProps) {
   } = props;
   const colors = useColors();
   return (
-    <View style={selected && { backgroundColor: tint(colors.accentFill) }}>
-      <Hairline inset={space.lg + (icon ? size.iconTile + space.md : 0)} />
+    <View style={selected && ground(tint(colors.accentFill))}>
+      <Hairline afterIcon={!!icon} />
       <View style={styles.line}>
         {onPress ? (
           <Touchable
@@ -166,7 +167,7 @@ export function Row(props: RowProps) {
       {!!children && <Padded style={styles.below}>{children}</Padded>}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },

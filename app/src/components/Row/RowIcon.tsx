@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, size, type Tone, useColors } from '@/theme';
+import { ground, radius, size, type Tone, useColors } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
 
@@ -18,10 +18,10 @@ export function RowIcon({
 }: RowIconProps) {
   const colors = useColors();
   return (
-    <View style={[styles.tile, { backgroundColor: colors.fill }]}>
+    <View style={[styles.tile, ground(colors.fill)]}>
       <Icon name={icon} tone={iconTone} size={20} />
       {iconBadge && (
-        <View style={[styles.badge, { backgroundColor: colors.card }]}>
+        <View style={[styles.badge, ground(colors.card)]}>
           <Icon name={iconBadge.icon} tone={iconBadge.tone} size={16} />
         </View>
       )}

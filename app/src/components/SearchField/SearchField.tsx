@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, useColors } from '@/theme';
+import { ground, radius, space, useColors } from '@/theme';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -24,11 +24,7 @@ export function SearchField({
 }: SearchFieldProps) {
   return (
     <View
-      style={[
-        styles.field,
-        usePageMargins(space.md),
-        { backgroundColor: useColors().fill },
-      ]}
+      style={[styles.field, usePageMargins(space.md), ground(useColors().fill)]}
     >
       <Icon name="search" tone="secondary" size={20} />
       <Input

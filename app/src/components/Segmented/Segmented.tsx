@@ -1,57 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, size, space, useColors } from '@/theme';
+import { ground, radius, size, space, useColors } from '@/theme';
 
 import { usePageMargins } from '../Inset';
+import { RadioGroup } from '../RadioGroup';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import type { ChoiceProps } from '../types';
 
-export function Segmented<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>) {
+export function Segmented<Value extends string>(props: ChoiceProps<Value>) {
   const colors = useColors();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[
-        styles.track,
-        usePageMargins(space.lg),
-        { backgroundColor: colors.fill },
-      ]}
-    >
-      {options.map(option => {
-        const isChosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(option.value)}
-            style={styles.segment}
+    <RadioGroup
+      {...props}
+      style={[styles.track, usePageMargins(space.lg), ground(colors.fill)]}
+      optionStyle={styles.segment}
+      renderFace={(label, isChosen) => (
+        <View style={[styles.face, isChosen && ground(colors.raised)]}>
+          <Text
+            variant="label"
+            align="center"
+            tone={isChosen ? 'default' : 'secondary'}
           >
-            <View
-              style={[
-                styles.face,
-                isChosen && { backgroundColor: colors.raised },
-              ]}
-            >
-              <Text
-                variant="label"
-                align="center"
-                tone={isChosen ? 'default' : 'secondary'}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+            {label}
+          </Text>
+        </View>
+      )}
+    />
   );
 }
 

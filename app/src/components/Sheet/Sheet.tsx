@@ -15,7 +15,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ElevatedContext, radius, size, space, useColors } from '@/theme';
+import {
+  ElevatedContext,
+  ground,
+  radius,
+  size,
+  space,
+  useColors,
+} from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { InSheetContext } from '../Input';
@@ -54,9 +61,7 @@ function Background({ style }: BottomSheetBackgroundProps) {
 }
 
 function Handle() {
-  return (
-    <View style={[styles.handle, { backgroundColor: useColors().separator }]} />
-  );
+  return <View style={[styles.handle, ground(useColors().separator)]} />;
 }
 
 function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'open'>) {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { addQuantity } from '@dispensary/domain';
 
-import { radius, size, useColors } from '@/theme';
+import { ground, radius, size, useColors } from '@/theme';
 
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -26,7 +26,7 @@ export function Stepper({
   const step = (by: number) =>
     onChange(Math.min(max, Math.max(min, addQuantity(value, by))));
   return (
-    <View style={[styles.stepper, { backgroundColor: colors.fill }]}>
+    <View style={[styles.stepper, ground(colors.fill)]}>
       <Touchable
         aria-label={`Decrease ${label}`}
         disabled={value <= min}
@@ -35,7 +35,7 @@ export function Stepper({
       >
         <Icon name="minus" />
       </Touchable>
-      <View style={[styles.divider, { backgroundColor: colors.separator }]} />
+      <View style={[styles.divider, ground(colors.separator)]} />
       <Touchable
         aria-label={`Increase ${label}`}
         disabled={value >= max}

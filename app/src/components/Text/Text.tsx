@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
 
 import {
+  ink,
   type TextVariant,
   type Tone,
   toneColor,
@@ -29,7 +31,12 @@ export const Text = memo(function Text({
   return (
     <NativeText
       {...props}
-      style={[typography[variant], { color, textAlign: align }, style]}
+      style={[typography[variant], ink(color), align && aligned[align], style]}
     />
   );
+});
+
+const aligned = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });

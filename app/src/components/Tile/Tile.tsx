@@ -1,7 +1,10 @@
 import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '@dispensary/domain';
+
 import {
+  ground,
   radius,
   space,
   tint,
@@ -35,7 +38,7 @@ export function Tile({
   onPress,
 }: TileProps) {
   const colors = useColors();
-  const style = [styles.tile, { backgroundColor: colors.card }];
+  const style = [styles.tile, ground(colors.card)];
   // The label comes first for screen readers, and is drawn last.
   const content = (
     <>
@@ -51,7 +54,9 @@ export function Tile({
         </View>
         <View style={styles.figure}>
           {count !== undefined && (
-            <Text variant="title">{count.toLocaleString('en-US')}</Text>
+            <Text variant="title">
+              {typeof count === 'number' ? formatCount(count) : count}
+            </Text>
           )}
           {!!detail && (
             <Text variant="caption" tone="secondary" align="right">

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, size, space, type Tone, useColors } from '@/theme';
+import { ground, radius, size, space, type Tone, useColors } from '@/theme';
 
 import { Icon, toneIcons } from '../Icon';
 import { createSignal, useSignal } from '../signal';
@@ -44,7 +44,7 @@ export function Toast() {
   return (
     <View aria-live="polite" style={[styles.stage, { top: top + space.sm }]}>
       {shown && (
-        <View style={[styles.toast, { backgroundColor: colors.toast }]}>
+        <View style={[styles.toast, ground(colors.toast)]}>
           <View style={styles.words}>
             {icon && (
               <Icon

@@ -1,9 +1,14 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { NavigationContext } from '@react-navigation/native';
 
 import type { Endpoint } from '@dispensary/domain';
-
-import { useFocused } from '@/hooks/useFocused';
-import { useAppSelector } from '@/redux/useAppSelector';
 
 import type { ApiFailure } from '../server/ApiFailure';
 import type { AnswerOf, ArgsOf } from '../server/http';
@@ -18,6 +23,33 @@ export interface Query<Data> {
   isLoading: boolean;
   isRefreshing: boolean;
   refetch(): unknown;
+}
+
+/** Rises when a showing screen's answers may be stale, and when it returns. Being covered costs it no render. */
+function useRevision(isFollowing: boolean) {
+  const { store } = useClient().device;
+  const navigation = useContext(NavigationContext);
+  const [revision, setRevision] = useState(0);
+  useEffect(() => {
+    if (!isFollowing) return;
+    const raise = () => setRevision(current => current + 1);
+    let isCovered = navigation?.isFocused() === false;
+    let seen = store.getState().sync.revision;
+    const stops = [
+      store.subscribe(() => {
+        const latest = store.getState().sync.revision;
+        if (latest !== seen && !isCovered) raise();
+        seen = latest;
+      }),
+      navigation?.addListener('blur', () => (isCovered = true)),
+      navigation?.addListener('focus', () => {
+        if (isCovered) raise();
+        isCovered = false;
+      }),
+    ];
+    return () => stops.forEach(stop => stop?.());
+  }, [isFollowing, navigation, store]);
+  return revision;
 }
 
 /** Reads from the server, and again on focus, on reconnecting and after changes, unless the answer is final. */
@@ -43,19 +75,13 @@ export function useApiQuery<E extends Endpoint>(
     },
   );
 
-  // A hidden screen has no revision, so it refetches once when it returns.
-  const focused = useFocused();
-  const revision = useAppSelector(({ sync }) =>
-    focused && !skip && !(isFinal && currentData) ? sync.revision : null,
-  );
+  const revision = useRevision(!skip && !(isFinal && currentData));
   const fetchedRevision = useRef(revision);
   useEffect(() => {
-    if (revision === null) fetchedRevision.current = null;
-    else if (!isFetching && revision !== fetchedRevision.current) {
-      fetchedRevision.current = revision;
-      void refetch();
-    }
-  }, [revision, isFetching, refetch]);
+    if (skip || isFetching || revision === fetchedRevision.current) return;
+    fetchedRevision.current = revision;
+    void refetch();
+  }, [skip, revision, isFetching, refetch]);
 
   const data = currentData as AnswerOf<E> | undefined;
   return {

@@ -5,8 +5,9 @@ import { useApiQuery } from '@/data';
 import { RecordList } from '@/features/catalog/components/RecordList';
 import { navigate } from '@/navigation';
 
-const toRow = (user: User): RowProps => ({
-  label: user.displayName,
+const nameOf = (user: User) => user.displayName;
+
+const toRow = (user: User): Omit<RowProps, 'label'> => ({
   detail: `${describeRole(user)}\n${user.email}`,
   badge:
     user.active && !user.hasPassword
@@ -23,6 +24,7 @@ export function UsersScreen() {
       icon="user"
       query={query}
       items={query.data?.items}
+      nameOf={nameOf}
       toRow={toRow}
       add={{ label: 'Invite user', onPress: () => navigate('UserForm') }}
       emptyMessage="Invite the people who count and approve."

@@ -1,4 +1,5 @@
 import type { Discrepancy } from '@dispensary/domain';
+import { formatCount } from '@dispensary/domain';
 
 import { Button, ButtonRow, Text } from '@/components';
 
@@ -16,7 +17,7 @@ export function SelectionBar({ rows, decisions, decider }: SelectionBarProps) {
   return (
     <>
       <Text role="status" variant="label" tone="secondary" align="center">
-        {offlineReason ?? `${rows.length.toLocaleString('en-US')} selected`}
+        {offlineReason ?? `${formatCount(rows.length)} selected`}
       </Text>
       <ButtonRow>
         {offered(decisions).map((decision, index) => {

@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import { formatCount } from '@dispensary/domain';
+
 import {
   GroupedList,
   type GroupedListProps,
@@ -52,7 +54,7 @@ export function FoldedList<Line extends { id: string }>({
       data.unshift({ id: 'lead', render: () => lead });
     if (isFolded) {
       const unfold = () => setUnfolded({ ...unfolded, [section.key]: true });
-      const label = `Show all ${lines.length.toLocaleString('en-US')}`;
+      const label = `Show all ${formatCount(lines.length)}`;
       data.push({
         id: 'unfold',
         render: () => <Row kind="action" label={label} onPress={unfold} />,

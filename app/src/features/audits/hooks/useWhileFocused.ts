@@ -1,6 +1,5 @@
-import { useLayoutEffect, useReducer } from 'react';
-
-import { useFocused } from '@/hooks/useFocused';
+import { useContext, useLayoutEffect, useReducer } from 'react';
+import { NavigationContext } from '@react-navigation/native';
 
 /**
  * Follows a store only while the screen shows, so that hidden screens do not slow a scan.
@@ -10,11 +9,19 @@ export function useWhileFocused<Value>(
   subscribe: (listener: () => void) => () => void,
   read: () => Value,
 ) {
-  const isFocused = useFocused();
+  const navigation = useContext(NavigationContext);
   const [, render] = useReducer(renders => renders + 1, 0);
-  useLayoutEffect(
-    () => (isFocused ? subscribe(render) : undefined),
-    [isFocused, subscribe],
-  );
+  useLayoutEffect(() => {
+    let isBehind = false;
+    function catchUp() {
+      isBehind = navigation?.isFocused() === false;
+      if (!isBehind) render();
+    }
+    const stops = [
+      subscribe(catchUp),
+      navigation?.addListener('focus', () => isBehind && catchUp()),
+    ];
+    return () => stops.forEach(stop => stop?.());
+  }, [navigation, subscribe]);
   return read();
 }

@@ -39,9 +39,14 @@ export function Review({ count }: { count: AuditCount }) {
   const selection = useSelection();
   const search = useLineSearch(tally.lines.length);
   const sortedStock = useSortedStock();
+  const allGroups = useMemo(
+    () => groupLines(tally, sortedStock),
+    [tally, sortedStock],
+  );
   const groups = useMemo(
-    () => groupLines(tally, sortedStock, search.text),
-    [tally, sortedStock, search.text],
+    () =>
+      search.text ? groupLines(tally, sortedStock, search.text) : allGroups,
+    [tally, sortedStock, search.text, allGroups],
   );
 
   const [openId, setOpenId] = useState('');
@@ -167,11 +172,13 @@ export function Review({ count }: { count: AuditCount }) {
       title="Review"
       subtitle={useAuditTitle(audit)}
       search={search.field}
-      footer={<SubmitFooter tally={tally} {...submission} />}
+      footer={<SubmitFooter groups={allGroups} {...submission} />}
       scroll={false}
     >
       <FoldedList
-        header={!search.text && <ReviewSummary tally={tally} />}
+        header={
+          !search.text && <ReviewSummary tally={tally} groups={allGroups} />
+        }
         sections={sections}
         empty={
           search.empty ?? {

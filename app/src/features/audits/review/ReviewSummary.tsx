@@ -2,7 +2,6 @@ import {
   countOf,
   describeCarry,
   describeStillCounting,
-  isCounted,
   othersStillCounting,
   type Tally,
 } from '@dispensary/domain';
@@ -13,13 +12,19 @@ import { navigate } from '@/navigation';
 
 import { DifferenceTotals } from '../components/DifferenceTotals';
 import { ProgressCell } from '../components/ProgressCell';
+import type { LineGroups } from './groupLines';
 
 const SUMS_IN_BANNER = 3;
 
-function ChangedBanner({ tally }: { tally: Tally }) {
-  const changed = tally.lines.filter(
-    line => line.changed && line.packageId && isCounted(line),
-  );
+interface Props {
+  tally: Tally;
+  groups: LineGroups;
+}
+
+function ChangedBanner({ tally, groups }: Props) {
+  const changed = groups.differences
+    .filter(line => line.changed)
+    .concat(groups.changed);
   if (changed.length === 0) return null;
   return (
     <Banner
@@ -44,13 +49,13 @@ function ChangedBanner({ tally }: { tally: Tally }) {
   );
 }
 
-export function ReviewSummary({ tally }: { tally: Tally }) {
+export function ReviewSummary({ tally, groups }: Props) {
   const { audit, progress } = tally;
   const { refused } = useQueued(audit.id);
   const stillCounting = othersStillCounting(tally.counters, useUser().id);
-  const outdated = tally.lines.filter(line => line.outdated).length;
-  const differences = tally.lines.flatMap(line => {
-    const pkg = line.delta ? tally.packageOf(line) : undefined;
+  const outdated = groups.outdated.length;
+  const differences = groups.differences.flatMap(line => {
+    const pkg = tally.packageOf(line);
     return pkg ? { ...pkg, delta: line.delta } : [];
   });
 
@@ -83,7 +88,7 @@ export function ReviewSummary({ tally }: { tally: Tally }) {
           <Row icon="done" iconTone="success" label="No differences" />
         )}
       </Group>
-      <ChangedBanner tally={tally} />
+      <ChangedBanner tally={tally} groups={groups} />
       {outdated > 0 && (
         <Banner
           tone="warning"

@@ -7,16 +7,49 @@ import {
   type Tally,
 } from '@dispensary/domain';
 
-/** Review's groups, each in the order of product names. A misplaced line is also in one of the others. */
+function groupOf(line: AuditLine) {
+  if (isOutstanding(line)) return 'outstanding';
+  if (isQuestioned(line)) return 'questions';
+  if (line.productId) return undefined;
+  const { state } = line;
+  if (state === 'matches') return line.changed ? 'changed' : 'matching';
+  if (state === 'differs') return 'differences';
+  return state === 'unmatched' || state === 'skipped' ? state : undefined;
+}
+
+export type LineGroups = Record<
+  NonNullable<ReturnType<typeof groupOf>> | 'misplaced' | 'outdated',
+  AuditLine[]
+>;
+
+/** Review's groups, each in the order of product names. A misplaced or outdated line is also in one of the others. */
 export function groupLines(
   tally: Tally,
   sortedStock: readonly Package[],
   search = '',
 ) {
-  const lines: AuditLine[] = [];
+  const groups: LineGroups = {
+    questions: [],
+    differences: [],
+    changed: [],
+    outstanding: [],
+    misplaced: [],
+    outdated: [],
+    unmatched: [],
+    skipped: [],
+    matching: [],
+  };
+  function file(line: AuditLine) {
+    const group = groupOf(line);
+    if (group) groups[group].push(line);
+    if (line.foundInRoomId || line.state === 'away')
+      groups.misplaced.push(line);
+    if (line.outdated) groups.outdated.push(line);
+  }
+
   for (const { id } of searchPackages(sortedStock, search)) {
     const line = tally.line(id);
-    if (line) lines.push(line);
+    if (line) file(line);
   }
   const others = tally.lines
     .filter(
@@ -28,21 +61,6 @@ export function groupLines(
       productName: tally.packageOf(line)?.productName ?? '',
       tag: line.scannedCode,
     }));
-  for (const { line } of searchPackages(others, search)) lines.push(line);
-
-  const inState = (state: AuditLine['state']) =>
-    lines.filter(line => line.state === state && !line.productId);
-  const matching = inState('matches');
-  return {
-    questions: lines.filter(isQuestioned),
-    differences: inState('differs'),
-    changed: matching.filter(line => line.changed),
-    outstanding: lines.filter(isOutstanding),
-    misplaced: lines.filter(
-      line => line.foundInRoomId || line.state === 'away',
-    ),
-    unmatched: inState('unmatched'),
-    skipped: inState('skipped'),
-    matching: matching.filter(line => !line.changed),
-  };
+  for (const { line } of searchPackages(others, search)) file(line);
+  return groups;
 }

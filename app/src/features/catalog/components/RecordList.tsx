@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { compareNames } from '@dispensary/domain';
+import { sortByName } from '@dispensary/domain';
 
 import {
   type Action,
@@ -20,8 +20,9 @@ interface RecordListProps<Item> {
   icon: IconName;
   query: Query<unknown>;
   items: readonly Item[] | undefined;
-  /** Declared at module level, so that the list is sorted only when it changes. */
-  toRow: (item: Item) => RowProps;
+  /** These two are declared at module level, so that the list is sorted only when it changes. */
+  nameOf: (item: Item) => string;
+  toRow: (item: Item) => Omit<RowProps, 'label'>;
   add: Action;
   emptyMessage: string;
   onSearch?: (search: string) => void;
@@ -35,6 +36,7 @@ export function RecordList<Item extends { id: string; active?: boolean }>({
   icon,
   query,
   items,
+  nameOf,
   toRow,
   add,
   emptyMessage,
@@ -42,29 +44,26 @@ export function RecordList<Item extends { id: string; active?: boolean }>({
   footer,
 }: RecordListProps<Item>) {
   const [search, setSearch] = useState('');
-  const rows = useMemo(
-    () =>
-      (items ?? [])
-        .map(item => ({ item, row: toRow(item) }))
-        .sort((a, b) => compareNames(a.row.label, b.row.label)),
-    [items, toRow],
+  const sorted = useMemo(
+    () => sortByName(items ?? [], nameOf),
+    [items, nameOf],
   );
   const sections = useMemo(() => {
-    const found = rows.filter(({ row }) =>
-      matchesSearch(search, row.label, row.detail, row.code),
-    );
+    const found = search
+      ? sorted.filter(item => {
+          const { detail, code } = toRow(item);
+          return matchesSearch(search, nameOf(item), detail, code);
+        })
+      : sorted;
     return [
-      {
-        key: 'active',
-        data: found.filter(({ item }) => item.active !== false),
-      },
+      { key: 'active', data: found.filter(item => item.active !== false) },
       {
         key: 'inactive',
         caption: 'Deactivated',
-        data: found.filter(({ item }) => item.active === false),
+        data: found.filter(item => item.active === false),
       },
     ];
-  }, [rows, search]);
+  }, [sorted, search, nameOf, toRow]);
 
   function changeSearch(next: string) {
     setSearch(next);
@@ -87,9 +86,14 @@ export function RecordList<Item extends { id: string; active?: boolean }>({
       <QueryState query={query}>
         <GroupedList
           sections={sections}
-          keyOf={({ item }) => item.id}
-          renderRow={({ item, row }) => (
-            <Row icon={icon} dimmed={item.active === false} {...row} />
+          keyOf={item => item.id}
+          renderRow={item => (
+            <Row
+              icon={icon}
+              label={nameOf(item)}
+              dimmed={item.active === false}
+              {...toRow(item)}
+            />
           )}
           footer={footer}
           empty={

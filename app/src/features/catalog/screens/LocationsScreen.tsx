@@ -6,8 +6,9 @@ import { navigate } from '@/navigation';
 import { zoneLabel } from '../components/LocationFields';
 import { RecordList } from '../components/RecordList';
 
+const nameOf = (location: Location) => location.name;
+
 const toRow = (location: Location) => ({
-  label: location.name,
   detail: `${zoneLabel(location.timeZone)} time · counted every ${countOf(location.countEveryDays, 'day')}`,
   code: location.licenseNumber,
   onPress: () => navigate('LocationForm', { locationId: location.id }),
@@ -21,6 +22,7 @@ export function LocationsScreen() {
       icon="location"
       query={query}
       items={query.data?.items}
+      nameOf={nameOf}
       toRow={toRow}
       add={{ label: 'Add location', onPress: () => navigate('LocationForm') }}
       emptyMessage="A location is one licensed store."

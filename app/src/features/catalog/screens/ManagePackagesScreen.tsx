@@ -1,12 +1,14 @@
 import { formatQuantity, type Package } from '@dispensary/domain';
 
-import { useCopyState, useLocation, useRecords } from '@/data';
+import { useCopyState, useLocation } from '@/data';
+import { useSortedStock } from '@/features/stock/hooks/useSortedStock';
 import { navigate } from '@/navigation';
 
 import { RecordList } from '../components/RecordList';
 
+const nameOf = (item: Package) => item.productName;
+
 const toRow = (item: Package) => ({
-  label: item.productName,
   code: item.tag,
   value: formatQuantity(item.quantity, item.unitOfMeasure),
   onPress: () => navigate('PackageForm', { packageId: item.id }),
@@ -19,7 +21,8 @@ export function ManagePackagesScreen() {
       subtitle={useLocation().name}
       icon="package"
       query={useCopyState()}
-      items={useRecords('packages')}
+      items={useSortedStock()}
+      nameOf={nameOf}
       toRow={toRow}
       add={{ label: 'Add package', onPress: () => navigate('PackageForm') }}
       emptyMessage="Add one here, or import a whole store from Home."

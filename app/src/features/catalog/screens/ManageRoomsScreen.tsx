@@ -5,8 +5,9 @@ import { navigate } from '@/navigation';
 
 import { RecordList } from '../components/RecordList';
 
+const nameOf = (room: Room) => room.name;
+
 const toRow = (room: Room) => ({
-  label: room.name,
   onPress: () => navigate('RoomForm', { roomId: room.id }),
 });
 
@@ -18,6 +19,7 @@ export function ManageRoomsScreen() {
       icon="room"
       query={useCopyState()}
       items={useRecords('rooms')}
+      nameOf={nameOf}
       toRow={toRow}
       add={{ label: 'Add room', onPress: () => navigate('RoomForm') }}
       emptyMessage="Every package is kept in a room."

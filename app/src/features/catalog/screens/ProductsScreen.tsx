@@ -6,8 +6,9 @@ import { navigate } from '@/navigation';
 import { RecordList } from '../components/RecordList';
 import { useProducts } from '../useProducts';
 
+const nameOf = (product: Product) => product.name;
+
 const toRow = (product: Product) => ({
-  label: product.name,
   detail: product.category,
   code: product.sku,
   ...(product.unitCost !== null && {
@@ -25,6 +26,7 @@ export function ProductsScreen() {
       icon="product"
       query={query}
       items={query.data?.items}
+      nameOf={nameOf}
       toRow={toRow}
       onSearch={onSearch}
       add={{ label: 'Add product', onPress: () => navigate('ProductForm') }}

@@ -1,3 +1,5 @@
+import { formatCount } from '@dispensary/domain';
+
 import { Group, Row, Screen } from '@/components';
 import { useLocation } from '@/data';
 import { QueryState } from '@/features/sync';
@@ -21,7 +23,7 @@ export function PointOfSaleScreen() {
             <Row label="Latest stock export" value={timeOrNone(importedAsOf)} />
             <Row
               label="Needs attention"
-              value={needsAttention.toLocaleString('en-US')}
+              value={formatCount(needsAttention)}
               valueTone={needsAttention > 0 ? 'warning' : 'secondary'}
               onPress={() => navigate('NeedsAttention')}
             />

@@ -1,5 +1,7 @@
 import { Fragment, type ReactNode, useState } from 'react';
 
+import { formatCount } from '@dispensary/domain';
+
 import { Group, type GroupProps, Row } from '@/components';
 
 const SHOWN_AT_FIRST = 5;
@@ -22,12 +24,9 @@ export function ListedGroup<Item>({
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   if (count === 0) return null;
   const shown = items.slice(0, limit);
-  const rest = `${(count - shown.length).toLocaleString('en-US')} more`;
+  const rest = `${formatCount(count - shown.length)} more`;
   return (
-    <Group
-      caption={`${caption} (${count.toLocaleString('en-US')})`}
-      footer={footer}
-    >
+    <Group caption={`${caption} (${formatCount(count)})`} footer={footer}>
       {children}
       {shown.map((item, index) => (
         <Fragment key={index}>{renderRow(item)}</Fragment>

@@ -8,6 +8,7 @@ import {
 } from '@dispensary/domain';
 
 import { Cell, Group, Segmented } from '@/components';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { navigate } from '@/navigation';
 import { useColors } from '@/theme';
 
@@ -24,6 +25,8 @@ function abbreviate(value: number) {
 
 export function InsightCharts({ insights }: { insights: Insights }) {
   const colors = useColors();
+  // What lies below the first screenful is drawn after it.
+  const isPainted = useAfterPaint(true, false);
   const options = Object.values(MEASURES);
   const [chosen, setChosen] = useState<Measure>();
   const measure =
@@ -58,28 +61,36 @@ export function InsightCharts({ insights }: { insights: Insights }) {
           onOpen={range => navigate('Losses', range)}
         />
       </Group>
-      {lossDimensionSchema.options.map(by => (
-        <LossBreakdown key={by} insights={insights} by={by} measure={measure} />
-      ))}
-      <Group
-        heading="Accuracy over time"
-        footer="The share of counted packages that matched the book when their audit was submitted."
-      >
-        <ColumnChart
-          color={colors.success}
-          top={1}
-          columns={insights.periods.map(
-            ({ from, to, accuracy: { matched, counted } }) => ({
-              from,
-              to,
-              value: counted && matched / counted,
-              caption: formatShare(matched, counted),
-              description: `${formatProgress(matched, counted)} matched`,
-            }),
-          )}
-          onOpen={range => navigate('Accuracy', range)}
-        />
-      </Group>
+      {isPainted &&
+        lossDimensionSchema.options.map(by => (
+          <LossBreakdown
+            key={by}
+            insights={insights}
+            by={by}
+            measure={measure}
+          />
+        ))}
+      {isPainted && (
+        <Group
+          heading="Accuracy over time"
+          footer="The share of counted packages that matched the book when their audit was submitted."
+        >
+          <ColumnChart
+            color={colors.success}
+            top={1}
+            columns={insights.periods.map(
+              ({ from, to, accuracy: { matched, counted } }) => ({
+                from,
+                to,
+                value: counted && matched / counted,
+                caption: formatShare(matched, counted),
+                description: `${formatProgress(matched, counted)} matched`,
+              }),
+            )}
+            onOpen={range => navigate('Accuracy', range)}
+          />
+        </Group>
+      )}
     </>
   );
 }

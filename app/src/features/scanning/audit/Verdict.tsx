@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/components';
-import { radius, space, tint, toneColor, useColors } from '@/theme';
+import { ground, radius, space, tint, toneColor, useColors } from '@/theme';
 
 import type { LineStatus } from './describeLine';
 
 export function Verdict({ label, icon, tone }: LineStatus) {
   const color = toneColor(useColors(), tone);
   return (
-    <View style={[styles.verdict, { backgroundColor: tint(color) }]}>
+    <View style={[styles.verdict, ground(tint(color))]}>
       <Icon name={icon} size={18} color={color} />
       <Text variant="button" tone={tone}>
         {label}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Searchable } from '@dispensary/domain';
@@ -15,12 +15,15 @@ import { Suggestions } from './Suggestions';
 const SEARCH_AFTER_MS = 120;
 
 interface Props {
-  scanner: Scanner;
+  inputs: Scanner['inputs'];
   candidates: readonly Searchable[];
 }
 
 /** Manual entry: a whole code, or enough of a damaged label to pick from. */
-export function CodeField({ scanner, candidates }: Props) {
+export const CodeField = memo(function CodeField({
+  inputs,
+  candidates,
+}: Props) {
   const isDesk = useIsDesk();
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
@@ -32,7 +35,7 @@ export function CodeField({ scanner, candidates }: Props) {
   function enter(code: string, source: ScanSource) {
     setText('');
     setQuery('');
-    if (code.trim()) scanner.inputs.scan(code.trim(), source);
+    if (code.trim()) inputs.scan(code.trim(), source);
     // The on-screen keyboard would cover the result.
     if (!isDesk && Keyboard.isVisible()) Keyboard.dismiss();
   }
@@ -40,7 +43,7 @@ export function CodeField({ scanner, candidates }: Props) {
   return (
     <View style={styles.anchor}>
       <LineField
-        listener={scanner.inputs.listener}
+        listener={inputs.listener}
         icon="keyboard"
         label="Enter a code"
         placeholder="Type a tag, SKU or name"
@@ -72,7 +75,7 @@ export function CodeField({ scanner, candidates }: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   anchor: { marginHorizontal: space.lg, zIndex: 1 },

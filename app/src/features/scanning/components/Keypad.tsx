@@ -1,8 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName, Text, Touchable } from '@/components';
+import {
+  Icon,
+  type IconName,
+  memoPressable,
+  Text,
+  Touchable,
+} from '@/components';
 import { playHaptic } from '@/modules/haptics';
-import { radius, size, space, useColors } from '@/theme';
+import { ground, ink, radius, size, space, useColors } from '@/theme';
 
 interface KeyProps {
   label?: string;
@@ -15,7 +21,7 @@ interface KeyProps {
 }
 
 /** A button that fills its cell. */
-export function Key({
+export const Key = memoPressable(function Key({
   label = '',
   icon,
   name = label,
@@ -33,23 +39,20 @@ export function Key({
         playHaptic('press');
         onPress?.();
       }}
-      style={[
-        styles.key,
-        { backgroundColor: primary ? colors.accentFill : colors.fill },
-      ]}
+      style={[styles.key, ground(primary ? colors.accentFill : colors.fill)]}
     >
       {icon && <Icon name={icon} size={20} color={color} />}
       {label !== '' && (
         <Text
           variant={label.length === 1 ? 'heading' : 'button'}
-          style={{ color }}
+          style={ink(color)}
         >
           {label}
         </Text>
       )}
     </Touchable>
   );
-}
+});
 
 const COLUMNS = ['147.', '2580', '369'];
 

@@ -7,7 +7,7 @@ import {
   type ScanSafeField,
   useScanSafeInput,
 } from '@/modules/keyboardScanner';
-import { radius, space, useColors } from '@/theme';
+import { ground, radius, space, useColors } from '@/theme';
 
 interface Props extends ScanSafeField {
   listener: ScanListener;
@@ -31,7 +31,7 @@ export function LineField({
 }: Props) {
   const colors = useColors();
   return (
-    <View style={[styles.field, { backgroundColor: colors.card }]}>
+    <View style={[styles.field, ground(colors.card)]}>
       <Icon name={icon} size={20} color={colors.secondary} />
       <Input
         {...useScanSafeInput(field, listener)}

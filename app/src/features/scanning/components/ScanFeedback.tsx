@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text } from '@/components';
-import { radius, space, useColors } from '@/theme';
+import { ground, radius, space, useColors } from '@/theme';
 
 import type { ScanOutcome, ScanResult } from '../types';
 import { AimingGuide } from './AimingGuide';
@@ -46,10 +46,7 @@ export function ScanFeedback({ lastScan, aiming }: Props) {
         <View
           testID={scan && `scan-${scan.outcome}`}
           aria-hidden={!scan}
-          style={[
-            styles.status,
-            { backgroundColor: color ?? VIEWFINDER.scrim },
-          ]}
+          style={[styles.status, ground(color ?? VIEWFINDER.scrim)]}
         >
           {scan && (
             <Icon name={ICONS[scan.outcome]} size={16} color={textColor} />

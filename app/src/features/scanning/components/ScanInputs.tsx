@@ -26,7 +26,7 @@ export function ScanInputs({ scanner, candidates }: Props) {
         scanner={scanner}
         collapsed={keypadIsOpen || keyboardIsOpen}
       />
-      <CodeField scanner={scanner} candidates={candidates} />
+      <CodeField inputs={scanner.inputs} candidates={candidates} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { createCameraGate } from '@dispensary/domain';
 
 import { Icon, Touchable } from '@/components';
 import { BarcodeCamera } from '@/modules/camera';
-import { radius, size, space, useColors, useIsDesk } from '@/theme';
+import { ground, radius, size, space, useColors, useIsDesk } from '@/theme';
 
 import type { Scanner } from '../hooks/useScanner';
 import { CameraNotice } from './CameraNotice';
@@ -68,7 +68,7 @@ export function Viewfinder({ scanner, collapsed }: Props) {
         <Touchable
           accessibilityLabel={torch ? 'Turn torch off' : 'Turn torch on'}
           onPress={() => setTorch(!torch)}
-          style={[styles.torch, torch && { backgroundColor: colors.scan }]}
+          style={[styles.torch, torch && ground(colors.scan)]}
         >
           <Icon name="torch" color={torch ? colors.onScan : VIEWFINDER.text} />
         </Touchable>

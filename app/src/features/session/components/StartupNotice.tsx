@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, Spinner } from '@/components';
-import { useColors } from '@/theme';
+import { ground, useColors } from '@/theme';
 
 interface Props {
   failed: boolean;
@@ -12,7 +12,7 @@ interface Props {
 export function StartupNotice({ failed, onRetry }: Props) {
   const { page } = useColors();
   return (
-    <View role="main" style={[styles.page, { backgroundColor: page }]}>
+    <View role="main" style={[styles.page, ground(page)]}>
       {failed ? (
         <EmptyState
           icon="warning"

@@ -5,7 +5,7 @@ import { countOf } from '@dispensary/domain';
 import { Icon, Text } from '@/components';
 import { useConnection, useQueued } from '@/data';
 import { useAppSelector } from '@/redux/useAppSelector';
-import { space, tint, useColors } from '@/theme';
+import { ground, space, tint, useColors } from '@/theme';
 
 function OfflineText() {
   const { waiting } = useQueued();
@@ -25,7 +25,7 @@ export function OfflineBanner() {
   return (
     <View
       role={storageFull ? 'alert' : 'status'}
-      style={[styles.strip, { backgroundColor: tint(colors[tone]) }]}
+      style={[styles.strip, ground(tint(colors[tone]))]}
     >
       <Icon name={storageFull ? 'warning' : 'offline'} tone={tone} size={16} />
       <Text variant="label" tone={tone} style={styles.text}>
