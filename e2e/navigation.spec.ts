@@ -107,3 +107,43 @@ test('a long list stays virtualized while another screen or tab covers it', asyn
   await expect(mountedRows.first()).toBeHidden();
   expect(await mountedRows.count()).toBeLessThan(60);
 });
+
+/** The texts of the elements that so many presses of Tab reach. */
+async function tabThrough(page, presses) {
+  const reached = [];
+  while (reached.length < presses) {
+    await page.keyboard.press('Tab');
+    reached.push(
+      await page.evaluate(() => {
+        const { ariaLabel, role, textContent } = document.activeElement;
+        return ariaLabel ?? (role ? textContent : '');
+      }),
+    );
+  }
+  return reached.join('|');
+}
+
+test('Tab follows the order on screen, and never enters another tab or what a sheet covers', async ({
+  store,
+  openAs,
+}) => {
+  await store.addPackages([{ name: 'Lot B' }, { name: 'Lot C' }]);
+  const page = await openAs(store.manager);
+  await tab(page, 'Stock').click();
+  await expect(button(page, /^Lot B/)).toBeVisible();
+  await store.addPackage({ name: 'Lot A' });
+  await expect(button(page, /^Lot A/)).toBeVisible();
+  const inStock = await tabThrough(page, 30);
+  expect(inStock.match(/Lot \w/g).slice(0, 3)).toEqual([
+    'Lot A',
+    'Lot B',
+    'Lot C',
+  ]);
+  expect(inStock).not.toContain('Approvals');
+
+  await press(page, 'Scan');
+  await expect(dialog(page, 'Look up')).toBeVisible();
+  const inSheet = await tabThrough(page, 12);
+  expect(inSheet).toContain('Enter a code');
+  expect(inSheet).not.toMatch(/Lot|Settings/);
+});

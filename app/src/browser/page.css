@@ -67,3 +67,7 @@ option {
     visibility: hidden;
   }
 }
+
+div:has(> [data-list-cell]) {
+  reading-flow: source-order;
+}

@@ -19,6 +19,7 @@ export * from './Inset';
 export * from './KitProvider';
 export * from './memoPressable';
 export * from './Modal';
+export * from './OutOfReach';
 export * from './PickerRow';
 export * from './ProgressBar';
 export * from './QuantityRow';

@@ -1,12 +1,15 @@
+import { useMemo } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { OutOfReach } from '@/components';
+import { useFocused } from '@/hooks/useFocused';
 import { useIsDesk } from '@/theme';
 
 import { tabRoute } from './actions';
 import { screensByStage } from './registry';
 import { Stack, stackScreens, withoutHeader } from './ScreenStack';
 import { TabBar } from './TabBar';
-import { TABS } from './types';
+import { type TabName, TABS } from './types';
 
 const Tab = createBottomTabNavigator();
 
@@ -15,6 +18,18 @@ const pushedScreens = stackScreens(
   screensByStage.inLocation.filter(screen => screen.presentation !== 'modal'),
   { isInTab: true },
 );
+
+function TabStack({ tab }: { tab: TabName }) {
+  const stack = useMemo(
+    () => (
+      <Stack.Navigator initialRouteName={tab} screenOptions={withoutHeader}>
+        {pushedScreens}
+      </Stack.Navigator>
+    ),
+    [tab],
+  );
+  return <OutOfReach when={!useFocused()}>{stack}</OutOfReach>;
+}
 
 export function Tabs() {
   const tabBarPosition = useIsDesk() ? 'left' : 'bottom';
@@ -26,14 +41,7 @@ export function Tabs() {
     >
       {TABS.map(tab => (
         <Tab.Screen key={tab} name={tabRoute(tab)}>
-          {() => (
-            <Stack.Navigator
-              initialRouteName={tab}
-              screenOptions={withoutHeader}
-            >
-              {pushedScreens}
-            </Stack.Navigator>
-          )}
+          {() => <TabStack tab={tab} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

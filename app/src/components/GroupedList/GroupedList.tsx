@@ -22,6 +22,7 @@ import {
   GroupHeader,
   type GroupHeaderProps,
 } from '../Group/parts';
+import { ListCell } from './ListCell';
 
 export interface ListSection<Item> extends GroupHeaderProps {
   key: string;
@@ -140,6 +141,7 @@ function List<Item>({
       data={entries}
       drawDistance={drawDistance}
       overrideProps={drawScreenfulAtOnce}
+      CellRendererComponent={ListCell}
       renderItem={renderEntry}
       getItemType={typeOf}
       keyExtractor={entry =>

@@ -26,6 +26,7 @@ import {
 
 import { IconButton } from '../IconButton';
 import { InSheetContext } from '../Input';
+import { useCoverLayer } from '../Layer';
 import { Text } from '../Text';
 
 export interface SheetProps {
@@ -69,6 +70,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'open'>) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 
+  useCoverLayer();
   useEffect(() => sheet.current?.present(), []);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
