@@ -7,7 +7,8 @@ export type Searchable = Pick<Package, 'productName' | 'tag'> &
 // Shorter runs of digits occur in nearly every tag.
 const MIN_TAG_DIGITS = 3;
 
-const fold = (text: string) =>
+/** Searches ignore letter case, accents and apostrophes. */
+export const foldForSearch = (text: string) =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
@@ -19,7 +20,7 @@ function descriptionOf(item: Searchable) {
   let description = descriptions.get(item);
   if (description === undefined) {
     const { productName, sku = '', barcodes = [] } = item;
-    description = fold(`${productName} ${sku} ${barcodes.join(' ')}`);
+    description = foldForSearch(`${productName} ${sku} ${barcodes.join(' ')}`);
     descriptions.set(item, description);
   }
   return description;
@@ -33,7 +34,7 @@ export function searchPackages<T extends Searchable>(
   items: readonly T[],
   query: string,
 ): readonly T[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
+  const words = foldForSearch(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return items;
   const tagWords = words.filter(word => word.length >= MIN_TAG_DIGITS);
 

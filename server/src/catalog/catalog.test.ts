@@ -112,3 +112,13 @@ test('the pages of a list hold every record once', async ({ store }) => {
   }
   expect(ids.sort()).toEqual(added.map(({ id }) => id).sort());
 });
+
+test('products are paged by name', async ({ store }) => {
+  const names = ['apple', 'Berry', 'Berry', 'cherry', 'Date'];
+  await store.addPackages(names.toReversed().map(name => ({ name })));
+  const first = await store.manager.get('/products?limit=2');
+  const rest = await store.manager.get(`/products?cursor=${first.nextCursor}`);
+  expect([...first.items, ...rest.items].map(({ name }) => name)).toEqual(
+    names,
+  );
+});

@@ -4,12 +4,13 @@ import {
   type api,
   groupBy,
   type ParsedBodyOf,
+  type ParsedQueryOf,
   productSchema,
   type UnitOfMeasure,
 } from '@dispensary/domain';
 
-import { anyOf } from '../db/bulk';
-import { found, recordsOf } from '../db/records';
+import { anyOf, readMany } from '../db/bulk';
+import { checkCursor, found, recordsOf, toPage } from '../db/records';
 import { discrepancies, packages, products } from '../db/schema';
 import { invalid } from '../http/errors';
 import { describePackages } from '../ledger/describePackages';
@@ -19,13 +20,31 @@ import { locationRecords, lockAnyLocation } from './locations';
 export const productRecords = recordsOf(products, productSchema, 'Product');
 
 /** Products whose name, SKU or category holds every word. */
-export const productsMatching = (search = '') =>
+const productsMatching = (search = '') =>
   and(
     ...(search.match(/\S+/g) ?? []).map(
       word =>
         sql`strpos(lower(concat_ws(' ', ${products.name}, ${products.sku}, ${products.category})), lower(${word})) > 0`,
     ),
   );
+
+/** By name, so that the first page is the start of the alphabet. */
+export async function listProducts(
+  { tx }: Work,
+  { search, limit, cursor }: ParsedQueryOf<typeof api.listProducts>,
+) {
+  const order = sql`lower(name), id`;
+  const after =
+    cursor &&
+    sql`(${order}) > (select ${order} from ${products} where id = ${checkCursor(cursor)})`;
+  const query = tx
+    .select(productRecords.columns)
+    .from(products)
+    .where(and(productsMatching(search), after || undefined))
+    .orderBy(order)
+    .limit(limit + 1);
+  return toPage(await readMany(tx, query), limit);
+}
 
 export const createProduct = async (
   work: Work,

@@ -13,8 +13,8 @@ import {
 import { createPackage, updatePackage } from './packages';
 import {
   createProduct,
+  listProducts,
   productRecords,
-  productsMatching,
   updateProduct,
 } from './products';
 import { createRoom, roomRecords, updateRoom } from './rooms';
@@ -40,9 +40,7 @@ export const catalogRoutes = [
     updateRoom(work, params.id, body),
   ),
 
-  route(api.listProducts, (work, { query }) =>
-    productRecords.page(work, query, productsMatching(query.search)),
-  ),
+  route(api.listProducts, (work, { query }) => listProducts(work, query)),
   route(api.getProduct, (work, { params }) =>
     productRecords.get(work, params.id),
   ),

@@ -16,11 +16,13 @@ export function found<Row>([row]: Row[], what: string) {
 export const badCursor = () =>
   invalid('cursor', 'is not a cursor from this list');
 
-export function afterCursor(idColumn: PgColumn, cursor: string | undefined) {
-  if (cursor === undefined) return undefined;
+export function checkCursor(cursor: string) {
   if (!idSchema.safeParse(cursor).success) throw badCursor();
-  return gt(idColumn, cursor);
+  return cursor;
 }
+
+export const afterCursor = (idColumn: PgColumn, cursor: string | undefined) =>
+  cursor === undefined ? undefined : gt(idColumn, checkCursor(cursor));
 
 /** Makes a page of rows that were read with a limit one higher. */
 export function toPage<Row extends { id: string | number }>(

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { foldForSearch } from '@dispensary/domain';
+
 import { ground, radius, space, useColors } from '@/theme';
 
 import { Icon } from '../Icon';
@@ -53,9 +55,9 @@ export function matchesSearch(
   search: string,
   ...texts: (string | undefined)[]
 ) {
-  const all = texts.join(' ').toLowerCase();
-  return search
-    .toLowerCase()
+  if (!search) return true;
+  const all = foldForSearch(texts.join(' '));
+  return foldForSearch(search)
     .split(/\s+/)
     .every(word => all.includes(word));
 }

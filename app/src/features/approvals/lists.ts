@@ -5,6 +5,7 @@ import {
   isPushOwed,
   REASON_LABELS,
   reasonSchema,
+  sortPackages,
 } from '@dispensary/domain';
 
 import type { Decision } from './decisions';
@@ -95,9 +96,9 @@ export interface Sort {
 
 /** By audit or transfer. A group stands where its first row would. */
 export function arrange(rows: readonly Discrepancy[], { rank }: Sort) {
-  const sorted = rows
-    .map(row => ({ row, rank: rank(row), name: row.productName + row.tag }))
-    .sort((a, b) => b.rank - a.rank || (a.name < b.name ? -1 : 1))
+  const sorted = sortPackages(rows)
+    .map(row => ({ row, rank: rank(row) }))
+    .sort((a, b) => b.rank - a.rank)
     .map(({ row }) => row);
   return Array.from(
     groupBy(sorted, row => row.auditId ?? row.transferId ?? row.id),
