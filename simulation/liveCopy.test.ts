@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 
 import { locations } from '../server/src/db/schema';
 import { postEntries } from '../server/src/ledger/postEntries';
+import { storeDay } from '../server/test/storeDay';
 import { failing, test } from './support/deviceTest';
 import { recordsOnServer, sendToServer } from './support/TestDevice';
 
@@ -177,3 +178,33 @@ test('a damaged copy is downloaded again', async ({ phone, store }) => {
   await phone.reaches('caughtUp');
   expect(phone.records()).toEqual(await recordsOnServer(store));
 });
+
+test.for([{ isAway: false }, { isAway: true }])(
+  'a device learns of older sales once an audit or a count reaches back to them: %o',
+  async ({ isAway }, { newDevice, pkg, store }) => {
+    const day = storeDay(store);
+    const earlyCount = day.entry({ code: pkg.tag, quantity: 10 });
+    await day.sell(pkg, 1);
+    const startedAt = day.tick();
+    await day.sell(pkg, 2);
+    const phone = newDevice();
+    await phone.signIn(store.manager, store.locationId);
+    const heldSales = () =>
+      phone.tables.stockChanges
+        .all()
+        .map(({ change }) => change)
+        .sort();
+    expect(heldSales()).toEqual([]);
+
+    async function meanwhile(act) {
+      if (isAway) phone.client.pickLocation(null);
+      const result = await act();
+      if (isAway) await phone.pickLocation(store.locationId);
+      return result;
+    }
+    const audit = await meanwhile(() => day.startAudit({ startedAt }));
+    await expect.poll(heldSales).toEqual([-2]);
+    await meanwhile(() => audit.send([earlyCount]));
+    await expect.poll(heldSales).toEqual([-1, -2]);
+  },
+);

@@ -30,6 +30,25 @@ export const cameraTest = test.extend({
     use(scenes => writeCameraVideo(videoPath, scenes)),
 });
 
+export const countingTest = test.extend({
+  /** Stocks the store, starts an audit and opens it as the associate. */
+  begin: ({ store, openAs }, use) =>
+    use(async (specs, { audit: fields, ...device } = {}) => {
+      const packages = specs.length > 0 ? await store.addPackages(specs) : [];
+      const audit = await startAudit(store, fields);
+      const page = await openScanAudit(
+        await openAs(store.associate, device),
+        audit,
+      );
+      return {
+        page,
+        audit,
+        packages,
+        saved: counts => expectCounts(store, audit, counts),
+      };
+    }),
+});
+
 export const codeField = page =>
   page.getByRole('textbox', { name: 'Enter a code' });
 export const inHand = page => page.getByRole('group', { name: 'In hand' });

@@ -314,7 +314,8 @@ CREATE TABLE "ledger_entries" (
 	"cause_id" text,
 	"note" text NOT NULL,
 	"occurred_at" timestamp(3) with time zone NOT NULL,
-	"recorded_at" timestamp(3) with time zone NOT NULL
+	"recorded_at" timestamp(3) with time zone NOT NULL,
+	"version" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "package_departures" (

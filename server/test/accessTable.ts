@@ -90,7 +90,6 @@ export const AT_A_LOCATION = [
   ['GET /audits/{audit}/counts', STAFF],
   ['GET /audits/{audit}/lines', STAFF],
   ['GET /audits/{audit}/lines/{item}', STAFF],
-  ['GET /audits/{audit}/changes', STAFF],
   ['GET /audits/{submitted}/report', MANAGERS],
   ['POST /audits', STAFF, id => ({ locationId: id.location })],
   [

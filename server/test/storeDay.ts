@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { StockIndex, Tally } from '@dispensary/domain';
+import {
+  changesSince,
+  countingSince,
+  StockIndex,
+  Tally,
+} from '@dispensary/domain';
 
 /** A store's past few hours, in which each event takes a second. */
 export function storeDay(store) {
@@ -29,11 +34,13 @@ export function storeDay(store) {
     /** The audit as a device would work it out. */
     async function tally() {
       const copy = await manager.get(`/sync?locationId=${locationId}&since=0`);
+      const audit = copy.audits.find(audit => audit.id === id);
+      const entries = copy.counts.filter(count => count.auditId === id);
       return new Tally({
-        audit: copy.audits.find(audit => audit.id === id),
+        audit,
         stock: new StockIndex(copy.packages),
-        entries: copy.counts.filter(count => count.auditId === id),
-        changes: (await manager.get(`${path}/changes`)).items,
+        entries,
+        changes: changesSince(copy.stockChanges, countingSince(audit, entries)),
       });
     }
 

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import axios, { AxiosError } from 'axios';
 
+import { changesSince, countingSince } from '@dispensary/domain';
+
 import { Client } from '@/data/Client';
 import { TABLE_NAMES } from '@/data/copy/tables';
 import { scheduleTimeout } from '@/data/Platform';
@@ -20,12 +22,31 @@ export const networkError = () =>
 
 const byId = rows => Object.fromEntries(rows.map(row => [row.id, row]));
 
-/** What a device ought to hold, by table and id. */
+/** By table and id. Stock changes that no open audit needs may be held or dropped. */
+function comparable(rowsOf) {
+  const needed = rowsOf('audits')
+    .filter(({ status }) => status === 'open')
+    .flatMap(audit => {
+      const entries = rowsOf('counts').filter(
+        ({ auditId }) => auditId === audit.id,
+      );
+      return changesSince(
+        rowsOf('stockChanges'),
+        countingSince(audit, entries),
+      );
+    });
+  return Object.fromEntries(
+    TABLE_NAMES.map(name => [
+      name,
+      byId(name === 'stockChanges' ? needed : rowsOf(name)),
+    ]),
+  );
+}
+
+/** What a device ought to hold. */
 export async function recordsOnServer({ admin, locationId }) {
   const changes = await admin.get(`/sync?locationId=${locationId}`);
-  return Object.fromEntries(
-    TABLE_NAMES.map(name => [name, byId(changes[name])]),
-  );
+  return comparable(name => changes[name]);
 }
 
 /** The app's real store, outbox and device copy, without screens. */
@@ -73,9 +94,7 @@ export class TestDevice {
   }
 
   records() {
-    return Object.fromEntries(
-      TABLE_NAMES.map(name => [name, byId(this.tables[name].all())]),
-    );
+    return comparable(name => this.tables[name].all());
   }
 
   /** Starts the app, or starts it again with only what is on disk. */

@@ -3,12 +3,7 @@ import { z } from 'zod';
 import { endpoint, readEndpoints } from '../endpoint';
 import { batchOf, idSchema, pageOf, pageQuerySchema } from '../fields';
 import { unitOfMeasureSchema } from '../quantity';
-import {
-  auditLineSchema,
-  auditSchema,
-  countEntrySchema,
-  stockChangeSchema,
-} from './records';
+import { auditLineSchema, auditSchema, countEntrySchema } from './records';
 import {
   abandonmentSchema,
   newAuditSchema,
@@ -79,14 +74,6 @@ export const auditsApi = {
     summary: "Get one package's line of an audit",
     access: 'member',
     response: listedLineSchema,
-  }),
-  listAuditChanges: endpoint({
-    method: 'GET',
-    path: '/audits/:id/changes',
-    summary:
-      'List the sales, moves and other stock changes during an open audit',
-    access: 'member',
-    response: z.object({ items: z.array(stockChangeSchema) }),
   }),
   submitAudit: endpoint({
     method: 'POST',

@@ -1,7 +1,26 @@
 import { groupBy } from '../collections';
 import type { LedgerKind } from '../ledger/records';
 import { formatQuantity, sumQuantities, type UnitOfMeasure } from '../quantity';
-import type { AuditLine } from './records';
+import type { Audit, AuditLine, CountEntry, StockChange } from './records';
+
+/** The moment from which an audit needs to know what happened to the stock. */
+export const countingSince = (audit: Audit, entries: readonly CountEntry[]) =>
+  entries.reduce(
+    (since, { countedAt }) => (countedAt < since ? countedAt : since),
+    audit.startedAt,
+  );
+
+/** Oldest first. */
+export const changesSince = (changes: readonly StockChange[], since: string) =>
+  changes
+    .filter(({ occurredAt }) => occurredAt >= since)
+    .sort((a, b) =>
+      a.occurredAt === b.occurredAt
+        ? Number(a.id) - Number(b.id)
+        : a.occurredAt < b.occurredAt
+          ? -1
+          : 1,
+    );
 
 const MOVEMENT_WORDS: Partial<Record<LedgerKind, string>> = {
   sale: 'sold',

@@ -108,13 +108,14 @@ export const countEntrySchema = z.object({
 export type CountEntry = z.infer<typeof countEntrySchema>;
 
 /** A ledger entry, cut down to what an audit needs. */
-export const stockChangeSchema = ledgerEntrySchema.pick({
-  id: true,
-  packageId: true,
-  kind: true,
-  change: true,
-  occurredAt: true,
-});
+export const stockChangeSchema = ledgerEntrySchema
+  .pick({
+    packageId: true,
+    kind: true,
+    change: true,
+    occurredAt: true,
+  })
+  .extend({ id: z.string(), version: z.number() });
 export type StockChange = z.infer<typeof stockChangeSchema>;
 
 /** One person's latest total, or all the unit scans, in one place. */

@@ -7,6 +7,7 @@ export const CHANGE_EVENTS = {
   departures: 'package.departed',
   audits: 'audit.updated',
   counts: 'count.added',
+  stockChanges: 'stock.changed',
   discrepancies: 'discrepancy.updated',
   transfers: 'transfer.updated',
   roomMoves: 'room.moved',

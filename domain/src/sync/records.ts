@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { discrepancySchema } from '../approvals/records';
-import { auditSchema, countEntrySchema } from '../audits/records';
+import {
+  auditSchema,
+  countEntrySchema,
+  stockChangeSchema,
+} from '../audits/records';
 import { packageSchema, roomSchema } from '../catalog/records';
 import { idSchema } from '../fields';
 import { roomMoveSchema } from '../moves/records';
@@ -15,6 +19,8 @@ export const changesSchema = z.object({
   departures: z.array(z.object({ id: idSchema, version: z.number() })),
   audits: z.array(auditSchema),
   counts: z.array(countEntrySchema),
+  /** What open audits carry their counts forward by. Older ones are left out. */
+  stockChanges: z.array(stockChangeSchema),
   discrepancies: z.array(discrepancySchema),
   transfers: z.array(transferSchema),
   roomMoves: z.array(roomMoveSchema),

@@ -6,6 +6,7 @@ import { prepared } from '../db/prepared';
 import { found, locationRecordsOf, recordsOf } from '../db/records';
 import { audits, countEntries, locations } from '../db/schema';
 import type { Work } from '../work';
+import { readStockChanges } from './stockChanges';
 
 export const auditRecords = locationRecordsOf(audits, auditSchema, 'Audit');
 export const countRecords = recordsOf(countEntries, countEntrySchema, 'Count');
@@ -35,7 +36,11 @@ export async function lockAudit(work: Work, id: string): Promise<Audit> {
 export async function insertAudit(work: Work, fields: Audit) {
   const audit = { ...fields, version: await work.lock(fields.locationId) };
   await work.tx.insert(audits).values(audit);
-  work.publish(audit.locationId, { audits: [audit] });
+  work.publish(audit.locationId, {
+    audits: [audit],
+    // It may have begun offline, before sales that are booked already.
+    stockChanges: await readStockChanges(work, audit),
+  });
   return audit;
 }
 

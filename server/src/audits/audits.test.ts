@@ -189,7 +189,7 @@ describe('bad input', () => {
     await expect(
       audit.count(foreign, 1, { packageId: foreign.id }),
     ).rejects.toMatchObject({ status: 400 });
-    for (const part of ['', '/lines', '/counts', '/changes']) {
+    for (const part of ['', '/lines', '/counts']) {
       expect(
         (await north.manager.request('GET', audit.path + part)).status,
       ).toBe(403);

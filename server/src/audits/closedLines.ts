@@ -15,7 +15,7 @@ import { ledgerEntries, packages, submittedCounts } from '../db/schema';
 import { readPackages } from '../ledger/readPackages';
 import type { Work } from '../work';
 import { readEntries } from './auditRecords';
-import { readStockChanges } from './readTally';
+import { readStockChanges } from './stockChanges';
 
 /** These compare with the package as it is today. */
 const NO_LONGER_KNOWN = {

@@ -9,7 +9,6 @@ import { addCounts } from './addCounts';
 import { auditRecords, countRecords } from './auditRecords';
 import { createAudit } from './createAudit';
 import { listAuditLines, readAuditLines } from './readAuditLines';
-import { readStockChanges } from './readTally';
 import { abandonAudit, submitAudit } from './submitAudit';
 
 export const auditsRoutes = [
@@ -36,12 +35,6 @@ export const auditsRoutes = [
       'Audit line',
     );
   }),
-  route(api.listAuditChanges, async (work, { params }) => ({
-    items: await readStockChanges(
-      work,
-      await auditRecords.get(work, params.id),
-    ),
-  })),
   route(api.submitAudit, (work, { params, body }) =>
     submitAudit(work, params.id, body),
   ),

@@ -84,13 +84,15 @@ export async function insertMany<Table extends PgTable>(
   tx: Db,
   table: Table,
   rows: readonly Table['$inferInsert'][],
+  { returningIds = false } = {},
 ) {
-  if (rows.length === 0) return;
+  if (rows.length === 0) return [];
   const { names, select, values } = incoming(table, rows);
-  await tx.$client.query(
-    `insert into ${getTableName(table)} (${names}) ${select}`,
+  const result = await tx.$client.query<{ id: string }>(
+    `insert into ${getTableName(table)} (${names}) ${select} ${returningIds ? 'returning id' : ''}`,
     values,
   );
+  return result.rows.map(({ id }) => id);
 }
 
 /** Updates these columns by id, or else those that the first row has. */

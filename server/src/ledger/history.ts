@@ -8,7 +8,11 @@ import { ledgerEntries } from '../db/schema';
 import type { Work } from '../work';
 import { getPackage } from './readPackages';
 
-const { orgId: _orgId, ...columns } = getTableColumns(ledgerEntries);
+const {
+  orgId: _orgId,
+  version: _version,
+  ...columns
+} = getTableColumns(ledgerEntries);
 export const ledgerEntryColumns = columns;
 
 export async function pageHistory(

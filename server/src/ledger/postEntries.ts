@@ -33,13 +33,13 @@ export interface Posting {
   actor?: Pick<Actor, 'id' | 'displayName'>;
 }
 
-type Position = Pick<Package, 'locationId' | 'quantity' | 'roomId'>;
+type Position = Pick<Package, 'locationId' | 'quantity' | 'roomId' | 'version'>;
 
 function entryFor(
   work: Work,
   before: Position,
   posting: Posting,
-): Omit<LedgerEntry, 'id'> {
+): Omit<LedgerEntry, 'id'> & { version: number } {
   const { change = 0, roomId = before.roomId, actor = work.actor } = posting;
   const balance = addQuantity(before.quantity, change);
   return {
@@ -57,6 +57,7 @@ function entryFor(
     note: posting.note ?? '',
     occurredAt: posting.occurredAt ?? work.now,
     recordedAt: work.now,
+    version: before.version,
   };
 }
 
@@ -81,6 +82,7 @@ export async function postEntries(
   const entries = postings.map(posting => {
     const item = byId.get(posting.packageId);
     if (!item) throw notFound('Package');
+    item.version = version;
     const entry = entryFor(work, item, posting);
     const { balance: quantity, roomId, status } = entry;
     const problem = quantityProblem(quantity, item.unitOfMeasure);
@@ -95,14 +97,13 @@ export async function postEntries(
       quantity,
       roomId,
       status,
-      version,
       updatedAt: work.now,
     });
     return entry;
   });
 
-  await together(
-    insertMany(work.tx, ledgerEntries, entries),
+  const [ids] = await together(
+    insertMany(work.tx, ledgerEntries, entries, { returningIds: true }),
     updateMany(work.tx, packages, changed, [
       'quantity',
       'roomId',
@@ -111,7 +112,15 @@ export async function postEntries(
       'version',
     ]),
   );
-  work.publish(locationId, { packages: changed });
+  const stockChanges = entries.flatMap(
+    ({ packageId, kind, change, occurredAt, fromRoomId, balance }, index) => {
+      const opensPackage = fromRoomId === null && balance === change;
+      return opensPackage
+        ? []
+        : { id: ids[index]!, packageId, kind, change, occurredAt, version };
+    },
+  );
+  work.publish(locationId, { packages: changed, stockChanges });
   return changed;
 }
 
@@ -134,7 +143,7 @@ export async function openPackages(
 ) {
   if (newPackages.length === 0) return [];
   const version = await work.lock(locationId);
-  const nothing = { locationId, quantity: 0, roomId: null };
+  const nothing = { locationId, quantity: 0, roomId: null, version };
 
   await insertMany(
     work.tx,

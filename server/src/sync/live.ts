@@ -10,7 +10,7 @@ import {
 import type { Actor } from '../auth/actor';
 
 /** Past this many records, devices fetch a change in one request. */
-const MAX_EVENTS = 100;
+const MAX_EVENTS = 200;
 
 export const channels = {
   location: (id: string) => `location:${id}`,

@@ -4,6 +4,7 @@ import type { Changes } from '@dispensary/domain';
 
 import { discrepancyRecords } from '../approvals/discrepancyRecords';
 import { auditRecords, countRecords } from '../audits/auditRecords';
+import { stockChangesSince } from '../audits/stockChanges';
 import { roomRecords } from '../catalog/rooms';
 import { found } from '../db/records';
 import {
@@ -29,7 +30,7 @@ async function recordsChangedSince(
     .from(audits)
     .where(and(eq(audits.locationId, locationId), eq(audits.status, 'open')));
 
-  return {
+  const records = {
     rooms: await roomRecords.changedSince(work, locationId, since),
     packages: await readPackages(
       work,
@@ -66,6 +67,13 @@ async function recordsChangedSince(
         ? []
         : await roomMoveRecords.changedSince(work, locationId, since),
   };
+  return {
+    ...records,
+    stockChanges:
+      records.packages.length + records.audits.length > 0
+        ? await stockChangesSince(work, locationId, since)
+        : [],
+  };
 }
 
 const NO_CHANGES: Changes = {
@@ -74,6 +82,7 @@ const NO_CHANGES: Changes = {
   departures: [],
   audits: [],
   counts: [],
+  stockChanges: [],
   discrepancies: [],
   transfers: [],
   roomMoves: [],

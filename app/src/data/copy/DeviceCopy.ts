@@ -12,6 +12,7 @@ import {
   commitTables,
   confirmedRows,
   createTables,
+  dropOldStockChanges,
 } from './tables';
 
 function holdsOnlyCounts({ from, to, changes }: Segment) {
@@ -109,6 +110,7 @@ export class DeviceCopy {
   }
 
   private save(segment: Segment) {
+    if (this.file.needsRewrite) dropOldStockChanges(this.tables);
     this.saved = this.file
       .write(
         this.file.needsRewrite

@@ -1,4 +1,4 @@
-import { applyChanges, createTables } from './tables';
+import { applyChanges, createTables, dropOldStockChanges } from './tables';
 
 const pkg = { id: 'p', roomId: 'vault', quantity: 10, version: 5 };
 
@@ -55,4 +55,26 @@ test('counts are dropped when their audit closes', () => {
     audits: [{ id: 'a', status: 'submitted', version: 3 }],
   });
   expect(tables.counts.all()).toMatchObject([{ id: 'in b' }]);
+});
+
+test('stock changes are kept from the first count of an open audit, sent or not', () => {
+  const tables = tablesWith({
+    stockChanges: ['08', '09', '10'].map(id => ({
+      id,
+      occurredAt: id,
+      version: 1,
+    })),
+  });
+  tables.audits.overlay('a', () => ({
+    id: 'a',
+    status: 'open',
+    startedAt: '10',
+  }));
+  tables.counts.overlay('c', () => ({
+    id: 'c',
+    auditId: 'a',
+    countedAt: '09',
+  }));
+  dropOldStockChanges(tables);
+  expect(tables.stockChanges.all()).toMatchObject([{ id: '09' }, { id: '10' }]);
 });

@@ -1,4 +1,4 @@
-import type { Changes } from '@dispensary/domain';
+import { type Changes, countingSince } from '@dispensary/domain';
 
 import { LayeredTable } from './Table';
 
@@ -8,6 +8,7 @@ export const TABLE_NAMES = [
   'packages',
   'audits',
   'counts',
+  'stockChanges',
   'discrepancies',
   'transfers',
 ] as const;
@@ -29,6 +30,17 @@ export const confirmedRows = (tables: Tables): Partial<Changes> =>
   Object.fromEntries(
     TABLE_NAMES.map(name => [name, tables[name].confirmedRows()]),
   );
+
+/** The server sends them again if an audit comes to need them. */
+export function dropOldStockChanges({ audits, counts, stockChanges }: Tables) {
+  const [since] = audits
+    .all()
+    .filter(({ status }) => status === 'open')
+    .map(audit => countingSince(audit, counts.all()))
+    .sort();
+  for (const { id, occurredAt } of stockChanges.confirmedRows())
+    if (!since || occurredAt < since) stockChanges.remove(id);
+}
 
 export function clearTables(tables: Tables) {
   for (const name of TABLE_NAMES) {

@@ -5,10 +5,12 @@ import type { RowOf, TableName } from '../copy/tables';
 import { useWorkspace } from './context';
 import type { Query } from './useApiQuery';
 
-/** Never re-renders. For reading inside handlers, and for indexes of one's own. */
-export const useTable = <Name extends TableName>(
-  name: Name,
-): Table<RowOf<Name>> => useWorkspace().copy.tables[name];
+export type Tables = { [Name in TableName]: Table<RowOf<Name>> };
+
+/** These two never re-render. For reading inside handlers, and for indexes of one's own. */
+export const useTables = (): Tables => useWorkspace().copy.tables;
+export const useTable = <Name extends TableName>(name: Name) =>
+  useTables()[name];
 
 export function useRecords<Name extends TableName>(name: Name) {
   const table = useTable(name);

@@ -1,21 +1,20 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import {
-  type Audit,
+  changesSince,
   type CountEntry,
-  type Package,
-  type StockChange,
+  countingSince,
+  groupBy,
   Tally,
 } from '@dispensary/domain';
 
-import { type Change, type Table } from '@/data';
-import { Signal } from '@/data/Signal';
+import { type Change, readerOf, type Tables } from '@/data';
 
 import { stockIndexOf } from './hooks/useStockIndex';
 
-interface Sources {
-  audits: Table<Audit>;
-  packages: Table<Package>;
-  counts: Table<CountEntry>;
-}
+type EntriesByAudit = Map<string, readonly CountEntry[]>;
+
+const NO_ENTRIES: readonly CountEntry[] = [];
 
 /** The server's copy of an entry that this device made changes no line, unless it was matched or dated anew. */
 const isNews = ({ before, after }: Change<CountEntry>) =>
@@ -23,78 +22,67 @@ const isNews = ({ before, after }: Change<CountEntry>) =>
     key => before?.[key] !== after?.[key],
   );
 
-/** An audit's tally over the device copy, worked out again only when read after a change. */
-function createLiveTally(
-  auditId: string,
-  { audits, packages, counts }: Sources,
-) {
-  const changed = new Signal();
-  let changes: readonly StockChange[] = [];
-  let entries = counts.all().filter(entry => entry.auditId === auditId);
-  let inputs: unknown[] = [];
-  let tally: Tally | undefined;
+const byAudit = (entries: readonly CountEntry[]): EntriesByAudit =>
+  groupBy(entries, ({ auditId }) => auditId);
 
-  const close = counts.subscribe(all => {
-    const news = all.filter(
-      change =>
-        isNews(change) &&
-        [change.before?.auditId, change.after?.auditId].includes(auditId),
-    );
-    if (news.length === 0) return;
-    const replaced = new Set(news.flatMap(({ before }) => before?.id ?? []));
-    const kept =
-      replaced.size > 0
-        ? entries.filter(({ id }) => !replaced.has(id))
-        : entries;
-    entries = kept.concat(
-      news.flatMap(({ after }) => (after?.auditId === auditId ? after : [])),
-    );
-    changed.emit();
-  });
-
-  return {
-    close,
-    read() {
-      const audit = audits.get(auditId);
-      if (!audit) return undefined;
-      const latest = [audit, packages.all(), entries, changes];
-      if (latest.some((input, index) => input !== inputs[index])) {
-        inputs = latest;
-        tally = new Tally(
-          { audit, stock: stockIndexOf(packages), entries, changes },
-          tally,
-        );
-      }
-      return tally;
-    },
-    setChanges(latest: readonly StockChange[]) {
-      // The ledger only grows, so as many changes are the same changes.
-      if (latest.length === changes.length) return;
-      changes = latest;
-      changed.emit();
-    },
-    subscribe(listener: () => void) {
-      const stops = [audits, packages, changed].map(source =>
-        source.subscribe(listener),
+function keepByAudit(held: EntriesByAudit, changes: Change<CountEntry>[]) {
+  const news = changes.filter(isNews);
+  const entriesOf = (auditId: string) => held.get(auditId) ?? NO_ENTRIES;
+  byAudit(news.flatMap(({ before }) => before ?? [])).forEach(
+    (gone, auditId) => {
+      const ids = new Set(gone.map(({ id }) => id));
+      held.set(
+        auditId,
+        entriesOf(auditId).filter(({ id }) => !ids.has(id)),
       );
-      return () => stops.forEach(stop => stop());
     },
-  };
+  );
+  byAudit(news.flatMap(({ after }) => after ?? [])).forEach((added, auditId) =>
+    held.set(auditId, entriesOf(auditId).concat(added)),
+  );
+  return held;
 }
 
-type LiveTally = ReturnType<typeof createLiveTally>;
+const sharedChangesSince = weakMapMemoize(changesSince);
+const latestTallies = weakMapMemoize(
+  (_tables: Tables) => new Map<string, Tally>(),
+);
 
-const shared = new WeakMap<Sources['audits'], Map<string, LiveTally>>();
+/** An audit's tally over the device copy, shared by all screens and worked out again only after a change. */
+export function tallyOf(auditId: string, tables: Tables) {
+  const audit = tables.audits.get(auditId);
+  if (!audit) return undefined;
+  const stock = stockIndexOf(tables.packages);
+  const entries =
+    readerOf(tables.counts, byAudit, keepByAudit)().get(auditId) ?? NO_ENTRIES;
+  const changes = sharedChangesSince(
+    tables.stockChanges.all(),
+    countingSince(audit, entries),
+  );
 
-/** One for all the screens of an audit, kept while it is open. */
-export function liveTallyOf(auditId: string, sources: Sources) {
-  const tallies = shared.get(sources.audits) ?? new Map<string, LiveTally>();
-  const live = tallies.get(auditId) ?? createLiveTally(auditId, sources);
-  shared.set(sources.audits, tallies.set(auditId, live));
-  for (const [id, other] of tallies) {
-    if (id === auditId || sources.audits.get(id)?.status === 'open') continue;
-    other.close();
-    tallies.delete(id);
-  }
-  return live;
+  const tallies = latestTallies(tables);
+  const held = tallies.get(auditId);
+  if (
+    held?.audit === audit &&
+    held.stock === stock &&
+    held.entries === entries &&
+    held.changes === changes
+  )
+    return held;
+  for (const id of tallies.keys())
+    if (tables.audits.get(id)?.status !== 'open') tallies.delete(id);
+  const tally = new Tally({ audit, stock, entries, changes }, held);
+  tallies.set(auditId, tally);
+  return tally;
+}
+
+export function watchTallies(
+  { audits, packages, stockChanges, counts }: Tables,
+  listener: () => void,
+) {
+  const stops = [
+    ...[audits, packages, stockChanges].map(table => table.subscribe(listener)),
+    counts.subscribe(changes => changes.some(isNews) && listener()),
+  ];
+  return () => stops.forEach(stop => stop());
 }

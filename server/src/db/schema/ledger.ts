@@ -31,6 +31,7 @@ export const ledgerEntries = pgTable(
     note: text().notNull(),
     occurredAt: time().notNull(),
     recordedAt: time().notNull(),
+    version: version(),
   },
   table => [
     index('ledger_entries_package').on(table.packageId),

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import { useCopyState, useTable } from '@/data';
+import { useCopyState, useTables } from '@/data';
 import { sortedStockOf } from '@/features/stock/hooks/useSortedStock';
 
 import { stockIndexOf } from '../hooks/useStockIndex';
-import { liveTallyOf } from '../liveTally';
+import { tallyOf } from '../liveTally';
 
 const PAUSE_MS = 200;
 const MOST_AUDITS = 3;
@@ -12,12 +12,11 @@ const MOST_AUDITS = 3;
 /** While the user reads Home, works out what the lists and the first scan will need. */
 export function WarmUp() {
   const isDownloaded = useCopyState().data;
-  const audits = useTable('audits');
-  const packages = useTable('packages');
-  const counts = useTable('counts');
+  const tables = useTables();
 
   useEffect(() => {
     if (!isDownloaded) return;
+    const { audits, packages } = tables;
     const open = audits
       .all()
       .filter(({ status }) => status === 'open')
@@ -26,13 +25,13 @@ export function WarmUp() {
       ...open.map(
         ({ id }) =>
           () =>
-            liveTallyOf(id, { audits, packages, counts }).read(),
+            tallyOf(id, tables),
       ),
       () => sortedStockOf(packages),
       () => stockIndexOf(packages).withTag(''),
     ].map((step, index) => setTimeout(step, (index + 1) * PAUSE_MS));
     return () => timers.forEach(clearTimeout);
-  }, [isDownloaded, audits, packages, counts]);
+  }, [isDownloaded, tables]);
 
   return null;
 }
