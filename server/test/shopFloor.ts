@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { storeDay } from './storeDay';
 
-/** A store's day, told through the API. Each step happens a minute after the last, unless it is given a time. */
+/** A store's day, told in whole counts and decisions. Each step happens a minute after the last, unless it is given a time. */
 export function shopFloor(store) {
   const { locationId, manager } = store;
-  let time = Date.now() - 12 * 3_600_000;
-  const tick = () => new Date((time += 60_000)).toISOString();
+  const day = storeDay(store, { hours: 12, stepMs: 60_000 });
+  const { tick } = day;
 
   const discrepancies = async (filter = {}) => {
     const query = new URLSearchParams({
@@ -23,29 +23,35 @@ export function shopFloor(store) {
   /** Counts [package, quantity] pairs in an audit of their own, and gives the function that submits it. */
   async function startCount(
     pairs,
-    { by = store.associate, reason = 'miscount', at = tick(), scope } = {},
+    {
+      by = store.associate,
+      reason = 'miscount',
+      note,
+      at = tick(),
+      scope,
+    } = {},
   ) {
     const packageIds = pairs.map(([pkg]) => pkg.id);
-    const { id } = await by.post('/audits', {
-      locationId,
-      startedAt: at,
-      ...(scope ?? { packageIds }),
-    });
-    await by.post(`/audits/${id}/counts`, {
-      counts: pairs.map(([pkg, quantity]) => ({
-        id: randomUUID(),
-        code: pkg.tag,
-        quantity,
-        countedAt: at,
-      })),
-    });
+    const audit = await day.startAudit(
+      { roomId: null, startedAt: at, ...(scope ?? { packageIds }) },
+      by,
+    );
+    await audit.send(
+      pairs.map(([pkg, quantity]) =>
+        day.entry({ code: pkg.tag, quantity, countedAt: at }),
+      ),
+      by,
+    );
     return async () => {
-      await by.post(`/audits/${id}/submit`, {
-        reasons: packageIds.map(packageId => ({ packageId, reason })),
-        uncounted: 'skip',
-      });
+      await audit.submit(
+        {
+          reasons: packageIds.map(packageId => ({ packageId, reason, note })),
+          uncounted: 'skip',
+        },
+        by,
+      );
       const made = new Map(
-        (await discrepancies({ auditId: id })).map(item => [
+        (await discrepancies({ auditId: audit.id })).map(item => [
           item.packageId,
           item,
         ]),
@@ -58,16 +64,7 @@ export function shopFloor(store) {
     (await startCount(pairs, options))();
 
   const report = (...movements) =>
-    manager.post('/movements', {
-      locationId,
-      movements: movements.map(([kind, { tag }, quantity, at = tick()]) => ({
-        id: randomUUID(),
-        tag,
-        kind,
-        quantity,
-        at,
-      })),
-    });
+    day.report(movements.map(movement => day.movement(...movement)));
 
   return {
     tick,

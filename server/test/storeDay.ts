@@ -7,22 +7,26 @@ import {
   Tally,
 } from '@dispensary/domain';
 
-/** A store's past few hours, in which each event takes a second. */
-export function storeDay(store) {
+/** A store's past few hours, in which each event takes a second unless told. */
+export function storeDay(store, { hours = 6, stepMs = 1000 } = {}) {
   const { locationId, manager, associate } = store;
-  let time = Date.now() - 6 * 3_600_000;
-  const tick = () => new Date((time += 1000)).toISOString();
+  let time = Date.now() - hours * 3_600_000;
+  const tick = () => new Date((time += stepMs)).toISOString();
 
-  const movement = (kind, { tag }, quantity) => ({
+  const movement = (kind, { tag }, quantity, at = tick()) => ({
     id: randomUUID(),
     tag,
     kind,
     quantity,
-    at: tick(),
+    at,
   });
   const report = movements =>
     manager.post('/movements', { locationId, movements });
-  const entry = fields => ({ id: randomUUID(), countedAt: tick(), ...fields });
+  const entry = ({ countedAt = tick(), ...fields }) => ({
+    id: randomUUID(),
+    countedAt,
+    ...fields,
+  });
 
   function onAudit({ id }) {
     const path = `/audits/${id}`;
@@ -100,12 +104,12 @@ export function storeDay(store) {
         at: tick(),
       }),
     /** Of the Vault, unless the fields say otherwise. */
-    startAudit: async (fields = {}) =>
+    startAudit: async (fields = {}, by = associate) =>
       onAudit(
-        await associate.post('/audits', {
+        await by.post('/audits', {
           locationId,
           roomId: store.vault.id,
-          startedAt: tick(),
+          startedAt: fields.startedAt ?? tick(),
           ...fields,
         }),
       ),

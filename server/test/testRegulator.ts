@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { startStandIn } from '@dispensary/metrc';
 
 import { createLedgerFeed } from '../src/demo/ledgerFeed';
+import { shopFloor } from './shopFloor';
 
 export const KEYS = { vendorKey: 'test-vendor-key', userKey: 'test-user-key' };
 
@@ -59,31 +59,12 @@ export async function regulatorFixture({ server, store }, use) {
 }
 
 /** Audits packages as [package, counted] pairs, and answers with their pending discrepancies in that order. */
-export async function findDiscrepancies(
-  { associate, locationId },
-  counts,
-  fields = {},
-) {
-  const audit = await associate.post('/audits', { locationId, roomId: null });
-  await associate.post(`/audits/${audit.id}/counts`, {
-    counts: counts.map(([{ tag }, quantity]) => ({
-      id: randomUUID(),
-      code: tag,
-      quantity,
-      countedAt: new Date().toISOString(),
-    })),
+export const findDiscrepancies = (store, counts, fields = {}) =>
+  shopFloor(store).countAll(counts, {
+    ...fields,
+    at: new Date().toISOString(),
+    scope: {},
   });
-  await associate.post(`/audits/${audit.id}/submit`, {
-    reasons: counts.map(([{ id }]) => ({
-      packageId: id,
-      reason: 'miscount',
-      ...fields,
-    })),
-    uncounted: 'skip',
-  });
-  const { items } = await associate.get(`/discrepancies?auditId=${audit.id}`);
-  return counts.map(([{ id }]) => items.find(item => item.packageId === id));
-}
 
 /** An approved adjustment that is owed to the regulator: by default, 8 counted of 10. */
 export async function approvedAdjustment(

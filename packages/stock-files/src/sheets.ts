@@ -7,6 +7,7 @@ import {
   FILE_TOO_LARGE,
   formatMegabytes,
   groupBy,
+  looksLikeTag,
   MAX_FILE_BYTES,
   MAX_FILE_COLUMNS,
   MAX_FILE_ROWS,
@@ -70,6 +71,19 @@ function separatorOf(text: string) {
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 }
 
+/** A stray quotation mark that a later one closes takes all the rows between into one cell. */
+const hasSwallowedRow = (row: string[], separator: string) =>
+  row.some(text => {
+    if (!text.includes('\n')) return false;
+    const parts = text.split('\n').flatMap(line => line.split(separator));
+    const words = parts.map(part => part.trim()).filter(Boolean);
+    return (
+      parts.length > row.length &&
+      words.some(looksLikeTag) &&
+      !words.every(looksLikeTag)
+    );
+  });
+
 function readDelimited(bytes: Uint8Array): Sheet {
   const text = decode(bytes)
     .replace(/\r\n?/g, '\n')
@@ -88,10 +102,13 @@ function readDelimited(bytes: Uint8Array): Sheet {
     preview: MAX_LINES + 1,
   });
   if (data.length > MAX_LINES) throw tooManyRows();
-  const broken = errors.find(error => error.type === 'Quotes');
-  if (broken)
+  const unclosed = errors.find(error => error.type === 'Quotes');
+  const broken = unclosed
+    ? (unclosed.row ?? 0)
+    : data.findIndex(row => hasSwallowedRow(row, separator!));
+  if (broken >= 0)
     throw new FileError(
-      `Row ${(broken.row ?? 0) + 1} has a quotation mark that does not close its cell. Export the file again.`,
+      `Row ${broken + 1} has a quotation mark that does not close its cell. Export the file again.`,
     );
   return { name: '', rows: data, separator };
 }

@@ -1,24 +1,13 @@
-import { randomBytes } from 'node:crypto';
-
-import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 
 import { csvOf, metrcExport, tagOf, xlsxOf } from '../test/exports';
-import { readStockFile, TEMPLATES } from '.';
+import { A, B, read, refusal, simple } from '../test/reading';
+import { TEMPLATES } from '.';
 
-const [A, B] = [tagOf(1), tagOf(2)];
 const GUMMIES = 'Piña "Gold" Gummies, 10 pack';
 const FLOWER = 'Total Eclipse';
 const table = (headers, ...rows) => [headers.split(', '), ...rows];
-const read = (text, options?) => readStockFile(Buffer.from(text), options);
-const refusal = (bytes, options?) =>
-  read(bytes, options).then(
-    () => ({}),
-    error => error,
-  );
-const simple = (...lines) =>
-  ['Tag,Product,Quantity,Unit,Room', ...lines].join('\n');
 
 const STOCK = [
   { tag: A, productName: GUMMIES, quantity: 1200, room: 'Vault' },
@@ -316,78 +305,4 @@ test('the sheet with tags is read, and others with tags are mentioned', async ()
   const { rows, notes } = await read(await writeWorkbook(sheets).toBuffer());
   expect(rows).toMatchObject(STOCK);
   expect(notes[0]).toMatch('Only the sheet “Sheet 2”');
-});
-
-test.each([
-  ['an empty file', '\n\n', /empty/],
-  ['the bare template', TEMPLATES.stock, /no rows/],
-  ['a file without headers', `${A},Mints,5`, /no row of column names/],
-  [
-    'a catalog',
-    'Product Id,Product Name,Brand,Price\n5f2b1c9e8a7d6c5b4a3f2e1d,Mints,Acme,5',
-    /no package tags.*Export inventory by package/,
-  ],
-  [
-    'BLAZE products',
-    'Products\nShop,Product ID,Item,Inventory Available\nMain,5f2b1c9e8a7d6c5b4a3f2e1d,Mints,5',
-    /BLAZE/,
-  ],
-  [
-    'Treez without its stock column',
-    `productname,state_tracking_id,amount\nMints,${A},3.5`,
-    /“amount”.*not the stock/,
-  ],
-  [
-    'two Quantity columns',
-    `Tag,Product,Quantity,Quantity\n${A},Mints,5,9`,
-    /Two columns/,
-  ],
-  [
-    'transferred packages',
-    `Package,Item,Shipped Quantity\n${A},Mints,5`,
-    /left the store/,
-  ],
-  [
-    'tags turned into numbers',
-    simple('1.2E+23,Mints,5,ea,Vault'),
-    /1\.2E\+23.*Export the file again/,
-  ],
-  [
-    'an old workbook',
-    [0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1],
-    /old \.xls.*\.xlsx/,
-  ],
-  ['a web page', '<html><table></table></html>', /not a table/],
-  [
-    'another kind of zip file',
-    zipSync({ 'a.txt': new Uint8Array(1) }),
-    /not an \.xlsx/,
-  ],
-  [
-    'Windows-1252',
-    Buffer.from(simple(`${A},Piña,5,ea,Vault`), 'latin1'),
-    /UTF-8/,
-  ],
-  ['UTF-16', Buffer.from(simple(`${A},Mints,5,ea,Vault`), 'utf16le'), /UTF-8/],
-  [
-    'an open quotation mark',
-    simple(`${A},"Mints,5,ea,Vault`, `${B},Tea,5,ea,Vault`),
-    /Row 2 has a quotation mark/,
-  ],
-  ['too many rows', simple('a,b\n'.repeat(250_001)), /at most 250,000 rows/],
-  ['too many columns', 'a,'.repeat(501), /at most 500 columns/],
-])('%s is refused with its cause', async (_name, bytes, cause) => {
-  expect((await refusal(bytes)).message).toMatch(cause);
-});
-
-test('a workbook that unpacks huge is refused unopened', async () => {
-  const zip = Buffer.from(
-    zipSync({ 'xl/worksheets/sheet1.xml': randomBytes(500_000) }),
-  );
-  const unpackedSizeField = zip.indexOf('PK\x01\x02') + 24;
-  zip.writeUInt32LE(450_000_000, unpackedSizeField);
-  expect(await refusal(zip)).toMatchObject({
-    code: 'too_large',
-    message: expect.stringMatching('unpacks to more than 400 MB'),
-  });
 });
