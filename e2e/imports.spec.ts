@@ -4,6 +4,7 @@ import {
   tagOf,
   xlsxOf,
 } from '../packages/stock-files/test/exports';
+import { shopFloor } from '../server/test/shopFloor';
 import { storeDay } from '../server/test/storeDay';
 import { findDiscrepancies } from '../server/test/testRegulator';
 import { chooseFile, download } from './support/files';
@@ -162,4 +163,32 @@ test('I2: an import after a count asks when the stock moved, in Review and in Ap
     await store.quantityOf(submitted),
     await store.quantityOf(open),
   ]).toEqual([8, 8]);
+});
+
+test('I2: an import after an approved count does not take the same loss twice', async ({
+  store,
+  openAs,
+}) => {
+  const pkg = await store.addPackage({ name: 'Mints' });
+  const shop = shopFloor(store);
+  await shop.approve(await shop.count(pkg, 8));
+
+  const page = await openAs(store.manager);
+  await press(page, 'Import');
+  await chooseFile(
+    page,
+    'stock.csv',
+    csvOf([
+      ['Tag', 'Product', 'Quantity'],
+      [pkg.tag, 'Mints', 8],
+    ]),
+  );
+  await picker(page, 'The file includes').selectOption('none');
+  await sees(page, 'Say whether stock moved before its count.');
+  await picker(page, 'This stock moved').selectOption('before');
+  await sees(page, '8 → 8');
+  await page.getByText('8 → 8').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'import-after-count');
+  await confirmImport(page);
+  expect(await store.quantityOf(pkg)).toBe(8);
 });

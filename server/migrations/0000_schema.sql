@@ -285,6 +285,7 @@ CREATE TABLE "imports" (
 	"status" text NOT NULL,
 	"exported_at" timestamp(3) with time zone NOT NULL,
 	"source_has" text,
+	"moved" text,
 	"accepted_changes" boolean NOT NULL,
 	"repeated" boolean NOT NULL,
 	"created_by" text NOT NULL,

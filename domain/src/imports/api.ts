@@ -11,6 +11,7 @@ import {
 import { columnMappingSchema } from './columns';
 import {
   importPreviewSchema,
+  movedSchema,
   sourceHasSchema,
   stockImportSchema,
 } from './records';
@@ -35,6 +36,7 @@ export const uploadQuerySchema = locationQuerySchema.extend({
 const importChoicesSchema = z.object({
   exportedAt: timeSchema.optional(),
   sourceHas: sourceHasSchema.optional(),
+  moved: movedSchema.optional(),
 });
 export type ImportChoices = z.infer<typeof importChoicesSchema>;
 

@@ -1,10 +1,5 @@
 import { indexBy } from '../collections';
-import {
-  formatQuantity,
-  quantityProblem,
-  sumQuantities,
-  type UnitOfMeasure,
-} from '../quantity';
+import { quantityProblem, type UnitOfMeasure } from '../quantity';
 import {
   type BookPackage,
   type ImportRoom,
@@ -12,51 +7,37 @@ import {
   ROOM_FOR_UNPLACED,
   type UsableRow,
 } from './catalogPlan';
-import { type BookSinceExport, compareWithBook } from './checkpoint';
+import {
+  type BookHistory,
+  compareRows,
+  type ImportAnswers,
+  lineOfPackage,
+} from './compareRows';
 import { type ImportProduct, ProductMatcher } from './productMatcher';
 import {
-  type ImportDifference,
   type ImportLine,
   type ImportSummary,
   listed,
   type RowProblem,
-  type SourceHas,
 } from './records';
 import { inRowOrder, nameKey, problemWith, type StockRow } from './stockRows';
 import { KEPT_BY, unitConflict } from './units';
 
 const NEW_PACKAGES_SHOWN = 200;
 const NEW_ROOMS_SHOWN = 30;
-const NOTHING_SINCE: BookSinceExport = { later: 0, adjustments: [] };
 
-export interface ImportBook {
+export interface ImportBook extends BookHistory {
   rooms: ImportRoom[];
   products: ImportProduct[];
   packages: BookPackage[];
   /** Tags of the file that another location holds. */
   tagsElsewhere: Set<string>;
-  /** Ids of packages with a pending discrepancy. */
-  awaitingApproval: Set<string>;
-  /** By package id. */
-  sinceExport: Map<string, BookSinceExport>;
 }
 
 export interface StockFileRows {
   rows: StockRow[];
   problems: RowProblem[];
 }
-
-interface Choices {
-  exportedAt: string;
-  sourceHas: SourceHas;
-}
-
-const lineOfPackage = ({
-  tag,
-  productName,
-  unitOfMeasure,
-  quantity,
-}: BookPackage): ImportLine => ({ tag, productName, unitOfMeasure, quantity });
 
 const lineOfRow = ({ row, unit }: UsableRow): ImportLine => ({
   tag: row.tag,
@@ -123,63 +104,11 @@ function matchRows(
   return { matched, assumed, problems };
 }
 
-/** I2, for every tag that the book already has. */
-function compareRows(
-  matched: UsableRow[],
-  book: ImportBook,
-  sourceHas: SourceHas,
-) {
-  const matching: { packageId: string; tag: string }[] = [];
-  const differences: ImportDifference[] = [];
-  const adjusted: ImportLine[] = [];
-  const problems: RowProblem[] = [];
-  let outdatedCount = 0;
-
-  for (const { row, unit, known, outdated } of matched) {
-    if (!known) continue;
-    if (outdated) {
-      outdatedCount++;
-      continue;
-    }
-    const since = book.sinceExport.get(known.id) ?? NOTHING_SINCE;
-    if (since.adjustments.length > 0) {
-      const quantity = sumQuantities(since.adjustments.map(a => a.change));
-      adjusted.push({ ...lineOfPackage(known), quantity });
-    }
-    const { bookQuantity, change, result } = compareWithBook(
-      row.quantity,
-      known.quantity,
-      since,
-      sourceHas,
-    );
-    if (result < 0) {
-      problems.push(
-        problemWith(
-          row,
-          `The file's ${formatQuantity(row.quantity, unit)} would be ${formatQuantity(result, unit)} after what has happened since. Check the time of the export`,
-        ),
-      );
-    } else if (change === 0) {
-      matching.push({ packageId: known.id, tag: known.tag });
-    } else {
-      differences.push({
-        ...lineOfPackage(known),
-        packageId: known.id,
-        bookQuantity,
-        fileQuantity: row.quantity,
-        change,
-        awaitsApproval: book.awaitingApproval.has(known.id),
-      });
-    }
-  }
-  return { matching, differences, adjusted, problems, outdatedCount };
-}
-
 /** I1: everything that a file would change. The preview shows this plan, and applying carries it out. */
 export function planImport(
   file: StockFileRows,
   book: ImportBook,
-  choices: Choices,
+  choices: ImportAnswers & { exportedAt: string },
   newId: () => string,
 ) {
   const products = new ProductMatcher(book.products, newId);
@@ -189,7 +118,7 @@ export function planImport(
     products,
     choices.exportedAt,
   );
-  const compared = compareRows(matched, book, choices.sourceHas);
+  const compared = compareRows(matched, book, choices);
   const overdrawn = new Set(compared.problems.map(problem => problem.tag));
   const usable = matched.filter(({ row }) => !overdrawn.has(row.tag));
   const { enrichedCount, ...catalog } = planCatalog(
@@ -225,6 +154,7 @@ export function planImport(
     outdatedCount: compared.outdatedCount,
     differences: listed(compared.differences),
     adjusted: listed(compared.adjusted),
+    alsoCounted: listed(compared.alsoCounted),
     absent: listed(
       book.packages
         .filter(
@@ -245,8 +175,8 @@ export function planImport(
       inRowOrder([...file.problems, ...problems, ...compared.problems]),
     ),
   };
-  const { matching, differences } = compared;
-  return { ...catalog, matching, differences, summary };
+  const { matching, differences, alsoCounted } = compared;
+  return { ...catalog, matching, differences, alsoCounted, summary };
 }
 
 export type ImportPlan = ReturnType<typeof planImport>;

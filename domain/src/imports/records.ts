@@ -31,12 +31,15 @@ export const importLineSchema = z.object({
 });
 export type ImportLine = z.infer<typeof importLineSchema>;
 
-/** `quantity` is the book now. The next two are at the time of the export. */
+/** `quantity` is the book now, and `result` after the import. The other two are at the time of the export. */
 export const importDifferenceSchema = importLineSchema.extend({
   packageId: idSchema,
   bookQuantity: z.number(),
   fileQuantity: z.number(),
   change: z.number(),
+  result: z.number(),
+  /** The part of the change that happened before an approved count, which found it too. */
+  beforeCount: z.object({ change: z.number(), at: timeSchema }).nullable(),
   /** A pending discrepancy may be this same difference, found by a count. */
   awaitsApproval: z.boolean(),
 });
@@ -56,6 +59,8 @@ export const importSummarySchema = z.object({
   differences: listedSchema(importDifferenceSchema),
   /** Adjustments that the file's source may lack. `quantity` is their sum. */
   adjusted: listedSchema(importLineSchema),
+  /** Changes that an approved count may have booked already. `quantity` is that part. */
+  alsoCounted: listedSchema(importLineSchema.extend({ packageId: idSchema })),
   absent: listedSchema(importLineSchema),
   rounded: listedSchema(importLineSchema.extend({ roundedFrom: z.string() })),
   assumedUnits: listedSchema(importLineSchema),
@@ -70,6 +75,13 @@ export const sourceHasSchema = z.enum(
 );
 export type SourceHas = z.infer<typeof sourceHasSchema>;
 
+/** Whether the changes in `alsoCounted` happened before their counts or after. If unknown, they are recounted. */
+export const movedSchema = z.enum(
+  ['before', 'after', 'unknown'],
+  'must be before, after or unknown',
+);
+export type Moved = z.infer<typeof movedSchema>;
+
 export const stockImportSchema = z.object({
   id: idSchema,
   locationId: idSchema,
@@ -78,8 +90,9 @@ export const stockImportSchema = z.object({
   rowCount: z.number(),
   status: z.enum(['preview', 'applied']),
   exportedAt: timeSchema,
-  /** Null until someone answers. */
+  /** These two are null until someone answers. */
   sourceHas: sourceHasSchema.nullable(),
+  moved: movedSchema.nullable(),
   acceptedChanges: z.boolean(),
   /** The same rows were imported before, so their time stands. */
   repeated: z.boolean(),

@@ -7,7 +7,7 @@ const test = base.extend({
   item: async ({ store }, use) =>
     use(await store.addPackage({ name: 'Mints' })),
   refresh: ({ store: { manager, locationId }, shop, item }, use) =>
-    use(async quantity => {
+    use(async (quantity, choices = {}) => {
       const file = Buffer.from(
         `Tag,Product,Quantity\n${item.tag},Mints,${quantity}`,
       );
@@ -18,6 +18,7 @@ const test = base.extend({
       await manager.post(`/imports/${id}/apply`, {
         exportedAt: shop.tick(),
         sourceHas: 'none',
+        ...choices,
       });
     }),
   answer: ({ store }, use) =>
@@ -48,6 +49,34 @@ test.for([
       await shop.approve(found);
     await expect(answer(found, true)).rejects.toMatchObject({ status: 409 });
     expect(await store.quantityOf(item)).toBe(left);
+  },
+);
+
+test.for([
+  [8, 8, 'before', 8],
+  [8, 8, 'after', 6],
+  [8, 7, 'before', 7],
+  [8, 9, 'before', 8],
+  [2, 2, 'before', 2],
+  [0, 0, 'before', 0],
+  [2, 2, 'unknown', 0],
+  [12, 12, 'before', 12],
+  [8, 7, 'unknown', 5],
+])(
+  'count %i, approved, then an export of %i that moved %s, ends at %i',
+  async ([counted, exported, moved, left], { store, shop, item, refresh }) => {
+    await shop.approve(await shop.count(item, counted));
+    await expect(refresh(exported)).rejects.toMatchObject({
+      code: 'import_overlap',
+    });
+    await refresh(exported, { moved });
+
+    expect(await store.quantityOf(item)).toBe(left);
+    expect(await shop.discrepancies({ status: 'pending' })).toEqual([]);
+    const { items } = await store.manager.get('/audits');
+    expect(items.filter(({ status }) => status === 'open')).toMatchObject(
+      moved === 'unknown' ? [{ packageIds: [item.id] }] : [],
+    );
   },
 );
 
@@ -84,7 +113,7 @@ test.for(['pending', 'approved', 'answered'])(
     const soldAt = shop.tick();
     const found = await shop.count(item, 8);
     if (state === 'approved') await shop.approve(found);
-    await refresh(8);
+    await refresh(8, { moved: 'unknown' });
     if (state === 'answered') await answer(found, true);
 
     expect(await shop.sell(item, 2, soldAt)).toMatchObject({ included: 1 });

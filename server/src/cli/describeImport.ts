@@ -2,6 +2,7 @@ import { stripVTControlCharacters } from 'node:util';
 
 import {
   countOf,
+  formatCount,
   formatQuantity,
   type ImportLine,
   type ImportPreview,
@@ -18,7 +19,7 @@ function section<Item>(
 ) {
   if (count === 0) return [];
   return [
-    `\n${title}: ${count.toLocaleString('en-US')}`,
+    `\n${title}: ${formatCount(count)}`,
     ...items.slice(0, SHOWN).map(item => `  ${describe(item)}`),
     ...(count > SHOWN ? [`  and ${count - SHOWN} more`] : []),
   ];
@@ -56,6 +57,11 @@ export function describeImport(
     ...section(
       'Adjustments approved here, which the file may lack',
       summary.adjusted,
+      describeLine,
+    ),
+    ...section(
+      'Changes that an approved count may have found too',
+      summary.alsoCounted,
       describeLine,
     ),
     ...section(

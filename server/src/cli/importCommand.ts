@@ -5,6 +5,7 @@ import { type Command, InvalidArgumentError, Option } from 'commander';
 import {
   columnMappingSchema,
   FILE_FIELDS,
+  movedSchema,
   sourceHasSchema,
   unitOfMeasureSchema,
 } from '@dispensary/domain';
@@ -51,6 +52,13 @@ export const defineImport = (command: Command) =>
         '--source-has <adjustments>',
         'which of those approved here the file includes',
         sourceHasSchema,
+      ),
+    )
+    .addOption(
+      choice(
+        '--moved <when>',
+        'for changes that an approved count may have found too; unknown opens a recount',
+        movedSchema,
       ),
     )
     .option(

@@ -8,6 +8,7 @@ import {
   MAPPING_NEEDED,
   type MappingQuestion,
   MAX_FILE_BYTES,
+  type Moved,
   parseTimeOfDay,
   type SourceHas,
   timeSchema,
@@ -32,6 +33,7 @@ export interface ImportRequest {
   location?: string;
   exportedAt?: string;
   sourceHas?: SourceHas;
+  moved?: Moved;
   mapping?: ColumnMapping;
   apply?: boolean;
   leaveOutProblems?: boolean;
@@ -83,6 +85,7 @@ function parseExportTime(
 const ADVICE: Record<string, string> = {
   rows_unusable: 'To agree, add --leave-out-problems.',
   answer_needed: 'Use --source-has.',
+  import_overlap: 'Use --moved.',
 };
 
 function mappingAdvice({ ask, headers, mapping }: MappingQuestion) {
@@ -115,6 +118,7 @@ export async function importStock(services: Services, request: ImportRequest) {
     exportedAt:
       request.exportedAt && parseExportTime(request.exportedAt, location),
     sourceHas: request.sourceHas,
+    moved: request.moved,
   };
   const { size, mtime } = await stat(request.file);
   if (size > MAX_FILE_BYTES) throw new Error(FILE_TOO_LARGE);
@@ -140,7 +144,7 @@ export async function importStock(services: Services, request: ImportRequest) {
           acceptChanges: request.keepBook ? false : undefined,
         }),
       );
-    } else if (choices.exportedAt || choices.sourceHas) {
+    } else if (Object.values(choices).some(Boolean)) {
       result = await transact(services, actor, work =>
         reviseImport(work, id, choices),
       );

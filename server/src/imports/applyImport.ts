@@ -5,9 +5,11 @@ import {
   type ImportConsent,
   type ImportPlan,
   type ImportPreview,
+  subtractQuantity,
 } from '@dispensary/domain';
 
 import { postImported } from '../approvals/importedChanges';
+import { createAudit } from '../audits/createAudit';
 import { requireAccess } from '../auth/actor';
 import { lockEveryLocation, resendPackagesOf } from '../catalog/products';
 import { roomRecords } from '../catalog/rooms';
@@ -58,25 +60,34 @@ async function saveRooms(
   });
 }
 
-/** I2: each difference becomes a movement at the time of the export. */
+/** I2: each difference becomes a movement at the time of the export, or at the count that found it first. */
 async function acceptDifferences(
   work: Work,
-  preview: ImportPreview,
-  { differences }: ImportPlan,
+  { id: causeId, locationId, exportedAt, filename, moved }: ImportPreview,
+  { differences, alsoCounted }: ImportPlan,
 ) {
-  await postImported(
-    work,
-    preview.locationId,
-    differences.map(({ tag, packageId, change }) => ({
-      id: tag,
-      packageId,
-      kind: 'import',
-      change,
-      at: preview.exportedAt,
-      causeId: preview.id,
-      note: preview.filename,
-    })),
+  const movements = differences.flatMap(
+    ({ tag, packageId, change, beforeCount }) => {
+      const rest = subtractQuantity(change, beforeCount?.change ?? 0);
+      return [
+        ...(beforeCount ? [beforeCount] : []),
+        ...(rest ? [{ change: rest, at: exportedAt }] : []),
+      ].map(part => ({
+        ...part,
+        id: tag,
+        packageId,
+        kind: 'import' as const,
+        causeId,
+        note: filename,
+      }));
+    },
   );
+  await postImported(work, locationId, movements);
+  if (moved === 'unknown' && alsoCounted.length > 0)
+    await createAudit(work, {
+      locationId,
+      packageIds: alsoCounted.map(({ packageId }) => packageId),
+    });
 }
 
 async function carryOut(
@@ -121,7 +132,7 @@ async function carryOut(
 /** Whether the book is to take the file's quantities, once every answer that is owed has been given. */
 function checkConsent(
   { actor }: Work,
-  { summary, sourceHas }: ImportPreview,
+  { summary, sourceHas, moved }: ImportPreview,
   consent: ImportConsent,
 ) {
   requireProblemsAgreed(summary.problems, consent.leaveOutProblems);
@@ -132,6 +143,12 @@ function checkConsent(
     throw conflict(
       'answer_needed',
       `Nothing was changed: adjustments were approved here for ${countOf(summary.adjusted.count, 'package')} in the file. Say whether its source has all of them, those that were pushed, or none.`,
+    );
+  }
+  if (summary.alsoCounted.count > 0 && !moved) {
+    throw conflict(
+      'import_overlap',
+      `Nothing was changed: for ${countOf(summary.alsoCounted.count, 'package')}, an approved count may have booked the file's change already. Say whether that stock moved before the count, after it, or that this is unknown.`,
     );
   }
   return true;

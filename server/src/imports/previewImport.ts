@@ -51,6 +51,15 @@ async function settleChoices(
     .orderBy(desc(imports.appliedAt));
   const earlier = applied.find(item => item.fingerprint === fingerprint);
   const repeated = earlier !== undefined && earlier === applied[0];
+  if (
+    earlier &&
+    choices.exportedAt &&
+    isInFuture(earlier.exportedAt, choices.exportedAt)
+  )
+    throw invalid(
+      'exportedAt',
+      'cannot be moved back, as these rows were imported under a later time. Import a fresh export to bring the book up to date',
+    );
   // I1: under a new time, a file imported before would undo the sales made since.
   // Only a person can say that the stock has come back to the figures of an older one.
   const exportedAt =
@@ -59,6 +68,7 @@ async function settleChoices(
     exportedAt: exportedAt < work.now ? exportedAt : work.now,
     sourceHas:
       choices.sourceHas ?? preview.sourceHas ?? earlier?.sourceHas ?? null,
+    moved: choices.moved ?? preview.moved,
     repeated,
   };
 }
@@ -77,7 +87,7 @@ export async function planUpload(
   const plan = planImport(
     file,
     await readBook(work, settled, file),
-    { exportedAt: settled.exportedAt, sourceHas: settled.sourceHas ?? 'none' },
+    settled,
     randomUUID,
   );
   return { plan, preview: { ...settled, summary: plan.summary } };
@@ -122,6 +132,7 @@ export async function uploadImport(
     exportedAt:
       query.savedAt && query.savedAt < receivedAt ? query.savedAt : receivedAt,
     sourceHas: null,
+    moved: null,
     acceptedChanges: false,
     repeated: false,
     createdBy: actor.id,

@@ -10,11 +10,12 @@ import {
 
 import { productRecords } from '../catalog/products';
 import { roomRecords } from '../catalog/rooms';
-import { anyOf, readMany } from '../db/bulk';
+import { anyOf, columnsOf, readMany } from '../db/bulk';
 import {
   discrepancies,
   imports,
   ledgerEntries,
+  packageDepartures,
   packages,
   products,
   rooms,
@@ -70,6 +71,7 @@ async function readSinceExport(work: Work, source: Export) {
         change,
         recordedAt,
         pushedAt: discrepancies.pushedAt,
+        countedAt: discrepancies.countedAt,
       })
       .from(ledgerEntries)
       .leftJoin(discrepancies, discrepancyOfEntry)
@@ -83,17 +85,54 @@ async function readSinceExport(work: Work, source: Export) {
   );
 
   const since = new Map<string, BookSinceExport>(
-    moved.map(row => [row.packageId, { later: row.later, adjustments: [] }]),
+    moved.map(row => [
+      row.packageId,
+      { later: row.later, adjustments: [], counted: [] },
+    ]),
   );
   for (const entry of adjustments) {
-    const known = since.get(entry.packageId) ?? { later: 0, adjustments: [] };
+    const known = since.get(entry.packageId) ?? {
+      later: 0,
+      adjustments: [],
+      counted: [],
+    };
     since.set(entry.packageId, known);
+    const { countedAt } = entry;
+    if (countedAt && countedAt < exportedAt)
+      known.counted.push({ change: entry.change, countedAt });
     const pushed = entry.pushedAt !== null && entry.pushedAt <= exportedAt;
     if (entry.recordedAt > exportedAt)
       known.later = addQuantity(known.later, entry.change);
     else known.adjustments.push({ change: entry.change, pushed });
   }
   return since;
+}
+
+/** T2: the source of a file hears of a split only once someone enters it there. */
+async function readPartlySent({ tx }: Work, locationId: string) {
+  const { parentId, quantity } = packages;
+  const inTransit = tx
+    .select({ parentId })
+    .from(packages)
+    .where(
+      and(
+        eq(packages.locationId, locationId),
+        eq(packages.status, 'inTransit'),
+      ),
+    );
+  const untagged = tx
+    .select({ parentId })
+    .from(packageDepartures)
+    .innerJoin(packages, eq(packages.id, packageDepartures.packageId))
+    .where(
+      and(
+        eq(packageDepartures.locationId, locationId),
+        packages.provisionalTag,
+        gt(quantity, 0),
+      ),
+    );
+  const splits = await inTransit.union(untagged);
+  return new Set(splits.flatMap(split => split.parentId ?? []));
 }
 
 /** All that a file is compared with. */
@@ -104,30 +143,23 @@ export async function readBook(
 ): Promise<ImportBook> {
   const { tx } = work;
   const { locationId } = source;
-  const {
-    id,
-    tag,
-    productId,
-    roomId,
-    quantity,
-    unitCost,
-    sourceTags,
-    alsoInRoomIds,
-    checkpointAt,
-  } = packages;
+  const { tag, productId } = packages;
   const held = await readMany(
     tx,
     tx
       .select({
-        id,
-        tag,
-        productId,
-        roomId,
-        quantity,
-        unitCost,
-        sourceTags,
-        alsoInRoomIds,
-        checkpointAt,
+        ...columnsOf(
+          packages,
+          'id',
+          'tag',
+          'productId',
+          'roomId',
+          'quantity',
+          'unitCost',
+          'sourceTags',
+          'alsoInRoomIds',
+          'checkpointAt',
+        ),
         productName: products.name,
         unitOfMeasure: products.unitOfMeasure,
       })
@@ -158,6 +190,7 @@ export async function readBook(
     packages: held,
     tagsElsewhere: new Set(elsewhere.map(item => item.tag)),
     awaitingApproval: new Set(pending.map(item => item.packageId)),
+    partlySent: await readPartlySent(work, locationId),
     sinceExport: await readSinceExport(work, source),
   };
 }

@@ -13,6 +13,7 @@ import type {
   ColumnMapping,
   FileColumns,
   ImportSummary,
+  Moved,
   SourceHas,
   StockImport,
 } from '@dispensary/domain';
@@ -31,6 +32,7 @@ export const imports = pgTable(
     status: text().$type<StockImport['status']>().notNull(),
     exportedAt: time().notNull(),
     sourceHas: text().$type<SourceHas>(),
+    moved: text().$type<Moved>(),
     acceptedChanges: boolean().notNull(),
     repeated: boolean().notNull(),
     createdBy: text().notNull(),

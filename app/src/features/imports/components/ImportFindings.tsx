@@ -1,25 +1,15 @@
 import type { ReactNode } from 'react';
 
 import {
-  addQuantity,
   countOf,
   formatDelta,
   formatQuantity,
   type ImportDifference,
   type ImportLine,
   type ImportSummary,
-  type SourceHas,
 } from '@dispensary/domain';
 
-import {
-  Group,
-  type Option,
-  PickerRow,
-  Row,
-  type RowProps,
-  Tile,
-  TileGrid,
-} from '@/components';
+import { Group, Row, type RowProps, Tile, TileGrid } from '@/components';
 
 import { ListedGroup } from './ListedGroup';
 
@@ -27,7 +17,10 @@ interface Props {
   summary: ImportSummary;
 }
 
-function LineRow({ line, ...row }: { line: ImportLine } & Partial<RowProps>) {
+export function LineRow({
+  line,
+  ...row
+}: { line: ImportLine } & Partial<RowProps>) {
   return (
     <Row
       label={line.productName}
@@ -83,7 +76,7 @@ function DifferenceRow({
       valueTone={accepted ? 'warning' : 'secondary'}
       valueDetail={
         accepted
-          ? `${show(line.quantity)} → ${show(addQuantity(line.quantity, line.change))}`
+          ? `${show(line.quantity)} → ${show(line.result)}`
           : `stays ${show(line.quantity)}`
       }
       badge={
@@ -112,37 +105,6 @@ export function DifferencesGroup({
       renderRow={line => <DifferenceRow line={line} accepted={accepted} />}
     >
       {children}
-    </ListedGroup>
-  );
-}
-
-const ANSWERS: Option<SourceHas>[] = [
-  { value: 'none', label: 'None of them' },
-  { value: 'pushed', label: 'Those pushed to Metrc' },
-  { value: 'all', label: 'All of them' },
-];
-
-export function AdjustedGroup({
-  summary,
-  ...answer
-}: Props & {
-  value: SourceHas | null;
-  disabled: boolean;
-  onChange: (answer: SourceHas) => void;
-}) {
-  return (
-    <ListedGroup
-      caption="Adjustments approved here"
-      footer="Did the system that made this file already have these? Those that it lacked are kept on top of its figures."
-      list={summary.adjusted}
-      renderRow={line => (
-        <LineRow
-          line={line}
-          value={formatDelta(line.quantity, line.unitOfMeasure)}
-        />
-      )}
-    >
-      <PickerRow label="The file includes" options={ANSWERS} {...answer} />
     </ListedGroup>
   );
 }

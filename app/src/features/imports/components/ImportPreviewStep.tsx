@@ -16,11 +16,11 @@ import { ApplyFooter } from './ApplyFooter';
 import { ColumnsGroup } from './ColumnsGroup';
 import { ExportTimeGroup } from './ExportTimeGroup';
 import {
-  AdjustedGroup,
   DifferencesGroup,
   OtherFindings,
   SummaryTiles,
 } from './ImportFindings';
+import { ImportQuestions } from './ImportQuestions';
 import { AGREE_TO_LEAVE_OUT, ProblemsGroup } from './ProblemsGroup';
 import type { PreviewStepProps } from './UploadSteps';
 
@@ -70,6 +70,8 @@ export function ImportPreviewStep({
       return AGREE_TO_LEAVE_OUT;
     if (summary.adjusted.count > 0 && !preview.sourceHas)
       return 'Say which adjustments the file includes.';
+    if (summary.alsoCounted.count > 0 && takesFileFigures && !preview.moved)
+      return 'Say whether stock moved before its count.';
     return undefined;
   }
 
@@ -102,11 +104,10 @@ export function ImportPreviewStep({
         problems={summary.problems}
         agreement={{ value: leaveOutProblems, onChange: setLeaveOutProblems }}
       />
-      <AdjustedGroup
-        summary={summary}
-        value={preview.sourceHas}
+      <ImportQuestions
+        preview={preview}
         disabled={isRunning}
-        onChange={sourceHas => revise({ sourceHas })}
+        onAnswer={revise}
       />
       <DifferencesGroup summary={summary} accepted={takesFileFigures}>
         <SwitchRow
