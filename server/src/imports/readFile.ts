@@ -27,6 +27,8 @@ async function readInOwnProcess(job: ReadJob): Promise<ReadOutcome> {
     [`--max-old-space-size=${READER_MEMORY_MB}`, READER],
     {
       timeout: READER_TIME_MS,
+      // It needs none of our settings or secrets.
+      env: {},
     },
   );
   reader.stdin.on('error', () => reader.kill()).end(serialize(job));
