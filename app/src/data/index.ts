@@ -5,10 +5,5 @@ export * from './hooks/records';
 export * from './hooks/session';
 export * from './hooks/useApiMutation';
 export * from './hooks/useApiQuery';
-export {
-  ApiError,
-  type ApiFailure,
-  type Result,
-  unwrap,
-} from './server/ApiFailure';
+export { type ApiFailure, type Result, unwrap } from './server/ApiFailure';
 export type { ArgsOf, DownloadedFile } from './server/http';

@@ -105,17 +105,10 @@ export class Tally {
       reusable.stock === stock &&
       reusable.changes === changes
     ) {
-      // After a scan, only its own line needs looking at.
-      this.derivations = reusable.derivations.slice();
-      for (const id of [...extended.lineIds, ...this.edited]) {
-        const position = stock.positionOf(id) ?? -1;
-        const pkg = stock.packages[position];
-        if (pkg)
-          this.derivations[position] = this.derive(
-            pkg,
-            this.derivations[position],
-          );
-      }
+      this.derivations = this.deriveOnly(
+        [...extended.lineIds, ...this.edited],
+        reusable,
+      );
       this.otherIds = unique([
         ...reusable.otherIds,
         ...extended.lineIds.filter(isOther),
@@ -127,26 +120,12 @@ export class Tally {
       this.otherIds = [...this.standing.byLine.keys()].filter(isOther);
     }
 
-    for (const id of this.otherIds) {
-      const own = this.entriesOf(id);
-      if (own.some(entry => entry.packageId))
-        this.otherLines.set(
-          id,
-          packageLine(audit.id, id, undefined, own, this.changesOf(id)),
-        );
-      else if (!own[0]?.productId)
-        this.otherLines.set(id, unmatchedLine(audit.id, id, own));
-      else if (own.some(isCount)) this.deriveProduct(id);
-    }
+    for (const id of this.otherIds) this.deriveOther(id);
 
     this.lines = [];
     for (const derived of this.derivations) {
       if (!derived) continue;
-      const line =
-        (isOutstanding(derived.line) &&
-          this.otherLines.size > 0 &&
-          this.otherLines.get(derived.line.id)) ||
-        derived.line;
+      const line = this.otherLines.get(derived.line.id) ?? derived.line;
       this.lines.push(line);
       if (line.state !== 'away') this.progress.total += 1;
       if (isCounted(line)) this.progress.counted += 1;
@@ -199,6 +178,17 @@ export class Tally {
       );
   }
 
+  /** After a scan, only its own line needs looking at. */
+  private deriveOnly(lineIds: string[], previous: Tally) {
+    const derivations = previous.derivations.slice();
+    for (const id of lineIds) {
+      const position = this.stock.positionOf(id) ?? -1;
+      const pkg = this.stock.packages[position];
+      if (pkg) derivations[position] = this.derive(pkg, derivations[position]);
+    }
+    return derivations;
+  }
+
   private derive(pkg: Package, previous: Derivation | undefined) {
     const entries = this.entriesOf(pkg.id);
     // A recount may be of a package that the first count found empty.
@@ -226,6 +216,19 @@ export class Tally {
     const line = packageLine(this.audit.id, pkg.id, pkg, entries, changes);
     line.editedAfterFinish = this.edited.has(pkg.id);
     return { pkg, entries, changes, line };
+  }
+
+  private deriveOther(id: string) {
+    const { audit, otherLines } = this;
+    const own = this.entriesOf(id);
+    if (own.some(entry => entry.packageId))
+      otherLines.set(
+        id,
+        packageLine(audit.id, id, undefined, own, this.changesOf(id)),
+      );
+    else if (!own[0]?.productId)
+      otherLines.set(id, unmatchedLine(audit.id, id, own));
+    else if (own.some(isCount)) this.deriveProduct(id);
   }
 
   private deriveProduct(id: string) {

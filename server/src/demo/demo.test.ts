@@ -11,7 +11,7 @@ import { apiClient } from '../../../scripts/apiClient.js';
 import { createTestDatabase } from '../../test/testDatabase';
 import { pushOutcome } from '../../test/testRegulator';
 import { defaultConfig } from '../config';
-import { readRegulatorQuantities } from '../regulator';
+import { readRegulatorQuantities } from '../regulator/quantities';
 import { startDemo } from '.';
 import { STAGED } from './catalog';
 

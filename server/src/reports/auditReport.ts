@@ -12,7 +12,8 @@ import {
 } from '@dispensary/domain';
 
 import { discrepancyRecords } from '../approvals/discrepancyRecords';
-import { auditRecords, readAuditLines } from '../audits';
+import { auditRecords } from '../audits/auditRecords';
+import { readAuditLines } from '../audits/readAuditLines';
 import { discrepancies } from '../db/schema';
 import { conflict } from '../http/errors';
 import type { Work } from '../work';

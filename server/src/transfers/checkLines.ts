@@ -15,7 +15,7 @@ import { anyOf } from '../db/bulk';
 import { discrepancies } from '../db/schema';
 import { invalid, refuseProblems } from '../http/errors';
 import { readPackagesById } from '../ledger/readPackages';
-import { hasRegulator } from '../regulator';
+import { hasRegulator } from '../regulator/connection';
 import type { Work } from '../work';
 
 export type RequestedLines = ParsedBodyOf<typeof api.createTransfer>['lines'];

@@ -1,3 +1,2 @@
 export { DataProvider } from './components/DataProvider';
 export { WorkspaceGate } from './components/WorkspaceGate';
-export { useSignOut } from './useSignOut';
