@@ -37,13 +37,13 @@ const WRITE_MODES = [
 
 /** Pending discrepancies of −2, on packages of 100 that the regulator knows of. */
 async function findShortfalls(admin, account) {
-  const { location, packages } = await createStore(admin, PACKAGES_EACH);
+  const { location, room, packages } = await createStore(admin, PACKAGES_EACH);
   const license = location.licenseNumber;
   account.facilities.set(license, location.name);
   for (const { id, tag: label, productName: itemName, quantity } of packages)
     account.report({ id, license, label, itemName, quantity, unit: 'Each' });
   return findDiscrepancies(
-    { associate: admin, locationId: location.id },
+    { associate: admin, manager: admin, locationId: location.id, vault: room },
     packages.map(item => [item, 98]),
   );
 }
