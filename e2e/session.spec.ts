@@ -28,6 +28,7 @@ test('Sign in shows its errors inline, then leads through the Location Picker to
   await checkScreen(page, 'location-picker');
   await button(page, /^North/).click();
   await expect(heading(page, 'North')).toBeVisible();
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(heading(page, 'North')).toBeVisible();
 });
