@@ -19,7 +19,7 @@ export interface Services {
 export async function openServices(config: Config) {
   const log = createLog(config.logLevel);
   const database = await openDatabase(config, log);
-  const live = createLive();
+  const live = createLive({ isShared: Boolean(config.databaseUrl) });
   const sharing = config.databaseUrl
     ? await shareEvents(live, config.databaseUrl, log)
     : undefined;

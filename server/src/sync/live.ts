@@ -5,6 +5,7 @@ import {
   CHANGE_KINDS,
   type Changes,
   type ClientEvents,
+  type LocationAdvanced,
 } from '@dispensary/domain';
 
 import type { Actor } from '../auth/actor';
@@ -19,50 +20,73 @@ export const channels = {
   session: (id: string) => `session:${id}`,
 };
 
-function eventsOf(changes: Partial<Changes>[]) {
-  return CHANGE_KINDS.map(kind => {
+/** One transaction's events. They are left out if there are too many. */
+interface Announcement {
+  advance: LocationAdvanced;
+  events: [name: string, record: object][];
+}
+
+function announcementOf(
+  locationId: string,
+  version: number,
+  changes: Partial<Changes>[],
+): Announcement {
+  const kinds = CHANGE_KINDS.map(kind => {
     // A record changed twice in one transaction is sent once, as it ended.
     const byId = new Map<string, object>();
     for (const change of changes)
       for (const record of change[kind] ?? []) byId.set(record.id, record);
     return { name: CHANGE_EVENTS[kind], byId };
   });
+  const records = kinds.reduce((sum, { byId }) => sum + byId.size, 0);
+  return {
+    advance: { locationId, version, records },
+    events: (records > MAX_EVENTS ? [] : kinds).flatMap(({ name, byId }) =>
+      Array.from(byId.values(), (record): [string, object] => [name, record]),
+    ),
+  };
 }
 
 /** What the server tells devices. */
-export function createLive() {
+export function createLive({ isShared }: { isShared: boolean }) {
   const io = new Server<
     ClientEvents,
     DefaultEventsMap,
-    DefaultEventsMap,
+    { announce: (announcement: Announcement) => void },
     { actor: Actor }
   >({
     serveClient: false,
     maxHttpBufferSize: 10_000,
   });
 
+  function tellOwnDevices({ advance, events }: Announcement) {
+    const channel = io.local.to(channels.location(advance.locationId));
+    for (const [name, record] of events)
+      channel.emit(name, record, advance.version);
+    channel.emit('location.advanced', advance);
+  }
+  io.on('announce', tellOwnDevices);
+
+  function disconnect(channel: string) {
+    // Our own devices would otherwise hear events until the other processes are told.
+    io.local.in(channel).disconnectSockets(true);
+    io.in(channel).disconnectSockets(true);
+  }
+
   return {
     io,
     announce(locationId: string, version: number, changes: Partial<Changes>[]) {
-      const channel = io.to(channels.location(locationId));
-      const events = eventsOf(changes);
-      const records = events.reduce((sum, { byId }) => sum + byId.size, 0);
-      if (records <= MAX_EVENTS)
-        for (const { name, byId } of events)
-          for (const record of byId.values())
-            channel.emit(name, record, version);
-      channel.emit('location.advanced', { locationId, version, records });
+      const announcement = announcementOf(locationId, version, changes);
+      tellOwnDevices(announcement);
+      // Broadcasting would cost a round trip to the database for each event.
+      if (isShared) io.serverSideEmit('announce', announcement);
     },
     organizationChanged(orgId: string) {
       io.to(channels.organization(orgId)).emit('account.updated');
     },
     /** Closes the user's channels; their devices must join again under the new access. */
-    accessChanged(userId: string) {
-      io.in(channels.user(userId)).disconnectSockets(true);
-    },
-    endSession(sessionId: string) {
-      io.in(channels.session(sessionId)).disconnectSockets(true);
-    },
+    accessChanged: (userId: string) => disconnect(channels.user(userId)),
+    endSession: (sessionId: string) => disconnect(channels.session(sessionId)),
   };
 }
 
