@@ -40,7 +40,7 @@ function toParts(kind: CountPart['kind'], entries: CountEntry[]): CountPart[] {
   if (!first || !last) return [];
   const isScanned = kind === 'units' || kind === 'extras';
   const quantity = isScanned ? entries.length : (last.quantity ?? 0);
-  const counters: CountPart['counters'] = [];
+  const counters = [{ id: first.countedBy, name: first.countedByName }];
   for (const { countedBy: id, countedByName: name } of entries) {
     if (!counters.some(counter => counter.id === id))
       counters.push({ id, name });

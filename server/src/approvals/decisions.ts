@@ -10,6 +10,7 @@ import {
   hasOpenNotice,
   indexById,
   type NoticeOutcome,
+  type Package,
   rulesAt,
   standingCounts,
   withApproval,
@@ -18,10 +19,11 @@ import {
   withRejection,
 } from '@dispensary/domain';
 
-import { anyOf, readMany } from '../db/bulk';
+import { anyOf } from '../db/bulk';
 import { found } from '../db/records';
-import { discrepancies, packages } from '../db/schema';
+import { discrepancies } from '../db/schema';
 import { together } from '../db/together';
+import { readPackagesById } from '../ledger/readPackages';
 import { queuePushes } from '../regulator/queue';
 import type { Work } from '../work';
 import { discrepancyRecords } from './discrepancyRecords';
@@ -38,6 +40,7 @@ interface Action {
   decide(discrepancy: Discrepancy): Discrepancy | DecisionProblem;
   recount?: boolean;
   push?: boolean;
+  stock?: Map<string, Package>;
 }
 
 /** Acts on discrepancies one location at a time. A refused one does not stop the others. */
@@ -63,7 +66,7 @@ async function actOn(
       work,
       and(selected, eq(discrepancies.locationId, locationId)),
     );
-    const { decide, recount, push } = await prepare(locationId, stored);
+    const { decide, recount, push, stock } = await prepare(locationId, stored);
     const changed = stored.flatMap(discrepancy => {
       const outcome = decide(discrepancy);
       outcomes.set(discrepancy.id, outcome);
@@ -74,6 +77,7 @@ async function actOn(
       locationId,
       stored,
       recount ? await withRecount(work, locationId, changed) : changed,
+      { stock },
     );
     const approvedIds = saved
       .filter(({ status }) => status === 'approved')
@@ -94,26 +98,21 @@ export const approveDiscrepancies = (
   }: { push?: boolean; seenDeltas?: Record<string, number | undefined> } = {},
 ) =>
   actOn(work, ids, async (locationId, stored) => {
-    const { id, quantity } = packages;
     const packageIds = stored.map(({ packageId }) => packageId);
     const [allRules, held] = await together(
       readRules(work),
-      readMany(
-        work.tx,
-        work.tx
-          .select({ id, quantity })
-          .from(packages)
-          .where(anyOf(id, packageIds)),
-      ),
+      readPackagesById(work, locationId, packageIds),
     );
     const rules = rulesAt(allRules, locationId);
-    const book = indexById(held);
+    const stock = indexById(held);
     return {
+      stock,
       push: push || rules.pushRequired,
       decide: discrepancy =>
+        alreadyDecided(discrepancy) ??
         approvalProblem(
           discrepancy,
-          found([book.get(discrepancy.packageId)], 'Package').quantity,
+          found([stock.get(discrepancy.packageId)], 'Package').quantity,
           work.actor.id,
           rules,
         ) ??

@@ -10,8 +10,9 @@ import {
   NEARBY_SALE_MINUTES,
 } from '@dispensary/domain';
 
-import { anyOf, readMany } from '../db/bulk';
+import { anyOf } from '../db/bulk';
 import { found } from '../db/records';
+import { readMany } from '../db/rows';
 import { discrepancies, ledgerEntries, packages, rooms } from '../db/schema';
 import { ledgerEntryColumns } from '../ledger/history';
 import type { Work } from '../work';

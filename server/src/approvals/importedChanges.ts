@@ -11,7 +11,8 @@ import {
   withEvent,
 } from '@dispensary/domain';
 
-import { anyOf, readMany } from '../db/bulk';
+import { anyOf } from '../db/bulk';
+import { readMany } from '../db/rows';
 import { imports, ledgerEntries } from '../db/schema';
 import { conflict, refuseProblems } from '../http/errors';
 import type { Work } from '../work';

@@ -128,7 +128,7 @@ export async function postMovements(
   const postings = fitted.flatMap(({ accepted }) => accepted.map(toPosting));
   const refused = fitted.flatMap(fit => fit.refused);
   if (histories.size === 0) {
-    await postEntries(work, locationId, postings);
+    await postEntries(work, locationId, postings, stock);
     return { refused };
   }
 
@@ -156,6 +156,9 @@ export async function postMovements(
       ? judgeLateMovements(pkg, history, accepted, unsentIds, context)
       : [],
   );
-  await saveDiscrepancies(work, locationId, stored, judged, postings);
+  await saveDiscrepancies(work, locationId, stored, judged, {
+    movements: postings,
+    stock,
+  });
   return { refused };
 }

@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import {
   type CountSource,
+  type Discrepancy,
   type Finding,
   indexBy,
   isOutdatedCount,
   judgeCount,
   type Package,
   type Reason,
+  type RuleContext,
   subtractQuantity,
 } from '@dispensary/domain';
 
@@ -41,6 +43,11 @@ export interface SubmittedCount
   reason?: Reason | null;
 }
 
+interface Identified {
+  id: string;
+  count: SubmittedCount;
+}
+
 const isOutdated = ({ countedAt, pkg }: SubmittedCount) =>
   isOutdatedCount(countedAt, pkg.lastCountedAt);
 
@@ -68,18 +75,66 @@ async function markCounted(
   version: number,
   counts: SubmittedCount[],
 ) {
-  const marked = counts.map(({ pkg, countedAt, tare }) => ({
-    ...pkg,
+  const marks = counts.map(({ pkg, countedAt, tare }) => ({
+    id: pkg.id,
     lastCountedAt: countedAt,
     tare: tare ?? pkg.tare,
     version,
   }));
-  work.publish(locationId, { packages: marked });
-  await updateMany(work.tx, packages, marked, [
-    'lastCountedAt',
-    'tare',
-    'version',
-  ]);
+  const written = updateMany(work.tx, packages, marks);
+  work.publish(locationId, {
+    packages: marks.map(({ lastCountedAt, tare }, index) => ({
+      ...counts[index]!.pkg,
+      lastCountedAt,
+      tare,
+      version,
+    })),
+  });
+  await written;
+}
+
+const storeCounts = (work: Work, locationId: string, counts: Identified[]) =>
+  insertMany(
+    work.tx,
+    submittedCounts,
+    counts.map(({ id, count }) => ({
+      id,
+      locationId,
+      auditId: count.auditId,
+      transferId: count.transferId,
+      packageId: count.pkg.id,
+      roomId: count.pkg.roomId,
+      expectedQty: count.expectedQty,
+      rawQty: count.rawQty,
+      countedQty: count.countedQty,
+      countedBy: count.countedBy,
+      countedByName: count.countedByName,
+      countedAt: count.countedAt,
+      begunAt: count.begunAt ?? count.countedAt,
+      outdated: isOutdated(count),
+    })),
+  );
+
+function judgeCounts(
+  counts: Identified[],
+  pending: Discrepancy[],
+  context: RuleContext,
+) {
+  const pendingOf = indexBy(pending, ({ packageId }) => packageId);
+  return counts
+    .filter(
+      ({ count }) =>
+        !isOutdated(count) &&
+        (count.countedQty !== count.expectedQty || pendingOf.has(count.pkg.id)),
+    )
+    .flatMap(({ id, count }) =>
+      judgeCount(
+        toFinding(count, id),
+        count.pkg,
+        pendingOf.get(count.pkg.id),
+        context,
+      ),
+    );
 }
 
 /**
@@ -92,58 +147,24 @@ export async function recordSubmittedCounts(
   counts: readonly SubmittedCount[],
 ) {
   const version = await work.lock(locationId);
-  const [pending, context] = await together(
+  // Each step is prepared while the database works on the one before it.
+  const newest = counts.filter(count => !isOutdated(count));
+  const marked = markCounted(work, locationId, version, newest);
+  const standing = together(
     readPending(work, locationId),
     readRuleContext(work, locationId),
   );
-  const pendingOf = indexBy(pending, ({ packageId }) => packageId);
-  const submitted = counts.map(count => ({ id: randomUUID(), count }));
-
-  const store = async () =>
-    insertMany(
-      work.tx,
-      submittedCounts,
-      submitted.map(({ id, count }) => ({
-        id,
-        locationId,
-        auditId: count.auditId,
-        transferId: count.transferId,
-        packageId: count.pkg.id,
-        roomId: count.pkg.roomId,
-        expectedQty: count.expectedQty,
-        rawQty: count.rawQty,
-        countedQty: count.countedQty,
-        countedBy: count.countedBy,
-        countedByName: count.countedByName,
-        countedAt: count.countedAt,
-        begunAt: count.begunAt ?? count.countedAt,
-        outdated: isOutdated(count),
-      })),
-    );
-  async function judge() {
-    const judged = submitted
-      .filter(
-        ({ count }) =>
-          !isOutdated(count) &&
-          (count.countedQty !== count.expectedQty ||
-            pendingOf.has(count.pkg.id)),
-      )
-      .flatMap(({ id, count }) =>
-        judgeCount(
-          toFinding(count, id),
-          count.pkg,
-          pendingOf.get(count.pkg.id),
-          context,
-        ),
-      );
-    await saveDiscrepancies(work, locationId, pending, judged);
-  }
-
-  const newest = counts.filter(count => !isOutdated(count));
-  // The first two are one statement each, so both are sent before any that judging makes.
+  const identified = counts.map(count => ({ id: randomUUID(), count }));
   await together(
-    markCounted(work, locationId, version, newest),
-    store(),
-    judge(),
+    marked,
+    storeCounts(work, locationId, identified),
+    standing.then(([pending, context]) =>
+      saveDiscrepancies(
+        work,
+        locationId,
+        pending,
+        judgeCounts(identified, pending, context),
+      ),
+    ),
   );
 }

@@ -18,29 +18,36 @@ import {
 } from '@dispensary/domain';
 
 import { mayUseLocation } from '../auth/actor';
-import { readMany } from '../db/bulk';
+import { prepared } from '../db/prepared';
 import { badCursor, found, toPage } from '../db/records';
+import { readMany } from '../db/rows';
 import { discrepancies, organizations, ruleChanges } from '../db/schema';
 import { invalid } from '../http/errors';
 import type { Work } from '../work';
 import { discrepancyRecords } from './discrepancyRecords';
 import { signatureOf } from './signature';
 
-export async function readRules({ tx, actor }: Work): Promise<ApprovalRules> {
-  const newest = tx
+const rulesOfOrganization = prepared(db => {
+  const orgId = sql.placeholder('orgId');
+  const newest = db
     .select({ rules: ruleChanges.after })
     .from(ruleChanges)
-    .where(eq(ruleChanges.orgId, actor.orgId))
+    .where(eq(ruleChanges.orgId, orgId))
     .orderBy(desc(ruleChanges.id))
     .limit(1);
+  return db
+    .select({
+      autoApproveUnits: organizations.autoApproveUnits,
+      saved: sql<ApprovalRules | null>`${newest}`,
+    })
+    .from(organizations)
+    .where(eq(organizations.id, orgId))
+    .prepare('rules_of_organization');
+});
+
+export async function readRules({ tx, actor }: Work): Promise<ApprovalRules> {
   const { autoApproveUnits, saved } = found(
-    await tx
-      .select({
-        autoApproveUnits: organizations.autoApproveUnits,
-        saved: sql<ApprovalRules | null>`${newest}`,
-      })
-      .from(organizations)
-      .where(eq(organizations.id, actor.orgId)),
+    await rulesOfOrganization(tx).execute({ orgId: actor.orgId }),
     'Organization',
   );
   return {

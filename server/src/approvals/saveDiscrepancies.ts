@@ -2,6 +2,7 @@ import {
   type Discrepancy,
   discrepancySchema,
   indexById,
+  type Package,
   REASON_LABELS,
   SYSTEM,
   unique,
@@ -52,17 +53,23 @@ const adjustmentFor = (work: Work, approved: Discrepancy) =>
         : work.actor,
   }) satisfies Posting;
 
+interface Posted {
+  /** Posted together with the adjustments (A3). */
+  movements?: readonly Posting[];
+  /** The packages concerned, as read under the lock. */
+  stock?: ReadonlyMap<string, Package>;
+}
+
 /**
  * Stores what the rules made of the `stored` discrepancies, with all that
  * follows from it: adjustments in the ledger, ignored counts, completed audits.
- * `movements` are posted together with the adjustments (A3).
  */
 export async function saveDiscrepancies(
   work: Work,
   locationId: string,
   stored: readonly Discrepancy[],
   changed: readonly Discrepancy[],
-  movements: readonly Posting[] = [],
+  { movements = [], stock }: Posted = {},
 ) {
   const version = await work.lock(locationId);
   const before = indexById(stored);
@@ -76,11 +83,16 @@ export async function saveDiscrepancies(
     .map(approved => adjustmentFor(work, approved));
   await together(
     // Gains go first and losses last, so that no balance dips below zero on the way.
-    postEntries(work, locationId, [
-      ...adjustments.filter(({ change }) => change > 0),
-      ...movements,
-      ...adjustments.filter(({ change }) => change < 0),
-    ]),
+    postEntries(
+      work,
+      locationId,
+      [
+        ...adjustments.filter(({ change }) => change > 0),
+        ...movements,
+        ...adjustments.filter(({ change }) => change < 0),
+      ],
+      stock,
+    ),
     writeChangedFields(
       work,
       saved.flatMap(now => {

@@ -7,7 +7,8 @@ import {
   unique,
 } from '@dispensary/domain';
 
-import { anyOf, columnsOf, readMany } from '../db/bulk';
+import { anyOf, columnsOf } from '../db/bulk';
+import { readMany } from '../db/rows';
 import { discrepancies, submittedCounts } from '../db/schema';
 import { describePackages } from '../ledger/describePackages';
 import type { Work } from '../work';

@@ -1,21 +1,22 @@
 import type { Audit, CountEntry, NewCount } from '@dispensary/domain';
 
-import { anyOf, readMany } from '../db/bulk';
+import { anyOf } from '../db/bulk';
+import { readerOf } from '../db/rows';
 import { countEntries } from '../db/schema';
 import { together } from '../db/together';
 import type { Work } from '../work';
-import { lockAudit } from './auditRecords';
+import { lockAudit, peekAudit } from './auditRecords';
 import { auditForLateEntries } from './followUp';
 import { resolveCounts } from './resolveCounts';
 import { saveEntries, toEntries } from './saveEntries';
 
+const readIds = readerOf(builder =>
+  builder.select({ id: countEntries.id }).from(countEntries),
+);
+
 async function readStoredIds({ tx }: Work, counts: NewCount[]) {
-  const { id } = countEntries;
   const sentIds = counts.map(count => count.id);
-  const stored = await readMany(
-    tx,
-    tx.select({ id }).from(countEntries).where(anyOf(id, sentIds)),
-  );
+  const stored = await readIds(tx, anyOf(countEntries.id, sentIds));
   return new Set(stored.map(entry => entry.id));
 }
 
@@ -33,13 +34,14 @@ export async function addCounts(
   auditId: string,
   counts: NewCount[],
 ) {
-  const audit = await lockAudit(work, auditId);
-  const [entries, knownIds] = await together(
-    resolveCounts(work, audit, counts).then(resolved =>
-      toEntries(work, audit, resolved),
-    ),
+  const peeked = await peekAudit(work, auditId);
+  // The lock is sent first, so the database makes both reads under it.
+  const [audit, resolved, knownIds] = await together(
+    lockAudit(work, peeked),
+    resolveCounts(work, peeked.audit, counts),
     readStoredIds(work, counts),
   );
+  const entries = await toEntries(work, audit, resolved);
   // C1: an entry counts once, whether it is sent again or twice in one batch.
   const fresh = entries.filter(
     ({ id }) => !knownIds.has(id) && knownIds.add(id),

@@ -23,14 +23,18 @@ const auditById = prepared(db =>
     .prepare('audit_by_id'),
 );
 
-/** Locks the audit's location, and reads the audit as it is under that lock. */
-export async function lockAudit(work: Work, id: string): Promise<Audit> {
-  const read = async () =>
-    found(await auditById(work.tx).execute({ id }), 'Audit');
-  const { audit, asOfVersion } = await read();
+/** Of an audit that is read without the lock, only the location and scope are sure to hold. */
+export const peekAudit = async (work: Work, id: string) =>
+  found(await auditById(work.tx).execute({ id }), 'Audit');
+
+/** Locks the audit's location, and answers with the audit as it is under that lock. */
+export async function lockAudit(
+  work: Work,
+  { audit, asOfVersion }: { audit: Audit; asOfVersion: number },
+) {
   const nobodyWroteSince =
     (await work.lock(audit.locationId)) === asOfVersion + 1;
-  return nobodyWroteSince ? audit : (await read()).audit;
+  return nobodyWroteSince ? audit : (await peekAudit(work, audit.id)).audit;
 }
 
 export async function insertAudit(work: Work, fields: Audit) {

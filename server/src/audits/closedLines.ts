@@ -10,7 +10,8 @@ import {
   unique,
 } from '@dispensary/domain';
 
-import { anyOf, readMany } from '../db/bulk';
+import { anyOf } from '../db/bulk';
+import { readMany } from '../db/rows';
 import { ledgerEntries, packages, submittedCounts } from '../db/schema';
 import { readPackages } from '../ledger/readPackages';
 import type { Work } from '../work';

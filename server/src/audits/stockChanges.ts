@@ -15,7 +15,7 @@ import {
 
 import type { Audit, StockChange } from '@dispensary/domain';
 
-import { readMany } from '../db/bulk';
+import { readMany } from '../db/rows';
 import { audits, countEntries, ledgerEntries } from '../db/schema';
 import type { Work } from '../work';
 

@@ -13,7 +13,7 @@ import {
 import { recordSubmittedCounts } from '../approvals/recordSubmittedCounts';
 import { conflict, forbidden } from '../http/errors';
 import type { Work } from '../work';
-import { closeAudit, lockAudit } from './auditRecords';
+import { closeAudit, lockAudit, peekAudit } from './auditRecords';
 import { completeDecidedAudits } from './completion';
 import { readTally } from './readTally';
 import { saveEntries, toEntries } from './saveEntries';
@@ -50,7 +50,7 @@ export async function submitAudit(
   auditId: string,
   submission: Submission,
 ) {
-  const audit = await lockAudit(work, auditId);
+  const audit = await lockAudit(work, await peekAudit(work, auditId));
   if (audit.status !== 'open') {
     const isRepeat =
       audit.status !== 'abandoned' && audit.finishedBy === work.actor.id;
@@ -84,7 +84,7 @@ export async function submitAudit(
 }
 
 export async function abandonAudit(work: Work, auditId: string, note: string) {
-  const audit = await lockAudit(work, auditId);
+  const audit = await lockAudit(work, await peekAudit(work, auditId));
   if (!mayAbandon(audit, work.actor)) {
     throw forbidden(
       'Only a manager, or the person who started an audit, can abandon it',

@@ -9,8 +9,9 @@ import {
   type UnitOfMeasure,
 } from '@dispensary/domain';
 
-import { anyOf, readMany } from '../db/bulk';
+import { anyOf } from '../db/bulk';
 import { checkCursor, found, recordsOf, toPage } from '../db/records';
+import { readMany } from '../db/rows';
 import { discrepancies, packages, products } from '../db/schema';
 import { invalid } from '../http/errors';
 import { describePackages } from '../ledger/describePackages';

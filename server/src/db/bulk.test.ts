@@ -4,7 +4,8 @@ import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 
 import { test } from '../../test/apiTest';
-import { anyOf, insertMany, readMany, updateMany } from './bulk';
+import { anyOf, columnsOf, insertMany, updateMany } from './bulk';
+import { readMany } from './rows';
 import { packages, products } from './schema';
 import { together } from './together';
 
@@ -56,6 +57,21 @@ test.for(['UTC', 'Asia/Kolkata'])(
     expect(read.map(pkg => pkg.lastCountedAt)).toEqual(times);
   },
 );
+
+test('ids and times keep their rows when some are empty', async ({ store }) => {
+  const stock = await store.addPackages([{}, {}, {}]);
+  const rows = [
+    { parentId: null, lastCountedAt: '1999-12-31T23:59:59.999Z' },
+    { parentId: randomUUID(), lastCountedAt: null },
+    { parentId: null, lastCountedAt: '2999-01-31T09:00:00.001Z' },
+  ].map((row, index) => ({ id: stock[index].id, ...row }));
+  const read = await store.asSystem(async ({ tx }) => {
+    await updateMany(tx, packages, rows);
+    const columns = columnsOf(packages, 'id', 'parentId', 'lastCountedAt');
+    return readMany(tx, tx.select(columns).from(packages));
+  });
+  expect(read).toEqual(expect.arrayContaining(rows));
+});
 
 test('a step that runs beside a failed one is rolled back with it', async ({
   store,

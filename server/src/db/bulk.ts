@@ -1,31 +1,20 @@
-import {
-  getTableColumns,
-  getTableName,
-  type Query,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
+import { toArrayParameter } from './arrays';
 import type { Db } from './connect';
-import { cellReaderOf, rowMakerFor } from './rows';
 
-// Drizzle takes a parameter for each cell that it writes, and several checks for
-// each that it reads. These are several times faster on thousands of rows.
-
-/** Unless it has escapes, a JSON list of plain values is an array literal too, and is quicker to make. */
-function toArrayLiteral(values: readonly unknown[]) {
-  const json = JSON.stringify(values);
-  return json.includes('\\') ? undefined : `{${json.slice(1, -1)}}`;
-}
+// Drizzle takes a parameter for each cell. These are several times faster on thousands of rows.
 
 /** Like inArray, with one parameter however many values there are. */
-export const anyOf = (
+export function anyOf(
   column: PgColumn,
   values: readonly (string | number)[],
-): SQL =>
-  sql`${column} = any(${sql.param(toArrayLiteral(values) ?? values)}::${sql.raw(column.getSQLType())}[])`;
+): SQL {
+  const type = column.getSQLType();
+  return sql`${column} = any(${sql.param(toArrayParameter(values, type) ?? values)}::${sql.raw(type)}[])`;
+}
 
 export const columnsOf = <Table extends PgTable, Key extends keyof Table>(
   table: Table,
@@ -41,13 +30,9 @@ function incoming(
   keys = Object.keys(rows[0]!),
 ) {
   const values: unknown[] = [];
-  const sources = new Map<unknown, Record<string, string>>();
-  /** Columns that are alike, as a raw and a carried count mostly are, travel once. */
-  function send(value: unknown, type: string) {
-    const byType = sources.get(value) ?? {};
-    sources.set(value, byType);
-    return (byType[type] ??= `$${values.push(value)}::${type}`);
-  }
+  const send = (value: unknown, type: string) =>
+    `$${values.push(value)}::${type}`;
+  const sent: { type: string; cells: unknown[]; source: string }[] = [];
 
   const columns = Object.entries(getTableColumns(table))
     .filter(([key]) => keys.includes(key))
@@ -63,18 +48,26 @@ function incoming(
         (cells.every(cell => cell === cells[0]) || cells.every(isEmptyList));
       if (isUniform) return { name, source: send(encode(cells[0]), type) };
 
-      const isList = type.endsWith('[]');
-      const isPlain = !isList && type !== 'jsonb';
-      const array = send(
-        (isPlain && toArrayLiteral(cells)) || cells.map(encode),
-        // Unnesting would flatten lists, so they travel as text.
-        isList ? 'text[]' : `${type}[]`,
+      // Columns that are alike, as a raw and a carried count mostly are, travel once.
+      const twin = sent.find(
+        other =>
+          other.type === type &&
+          other.cells.every((cell, row) => cell === cells[row]),
       );
-      return { name, source: `unnest(${array})::${type}` };
+      if (twin) return { name, source: twin.source };
+
+      const array = send(
+        toArrayParameter(cells, type) ?? cells.map(encode),
+        // Unnesting would flatten lists, so they travel as text.
+        type.endsWith('[]') ? 'text[]' : `${type}[]`,
+      );
+      const source = `unnest(${array})::${type}`;
+      sent.push({ type, cells, source });
+      return { name, source };
     });
   return {
     names: columns.map(({ name }) => name),
-    select: `select ${columns.map(({ source }) => source)}`,
+    sources: columns.map(({ source }) => source),
     values,
   };
 }
@@ -87,9 +80,14 @@ export async function insertMany<Table extends PgTable>(
   { returningIds = false } = {},
 ) {
   if (rows.length === 0) return [];
-  const { names, select, values } = incoming(table, rows);
+  const { names, sources, values } = incoming(table, rows);
+  // As a default, this would be worked out for each row.
+  if ('orgId' in table && !names.includes('"org_id"')) {
+    names.push('"org_id"');
+    sources.push('(select current_org_id())');
+  }
   const result = await tx.$client.query<{ id: string }>(
-    `insert into ${getTableName(table)} (${names}) ${select} ${returningIds ? 'returning id' : ''}`,
+    `insert into ${getTableName(table)} (${names}) select ${sources} ${returningIds ? 'returning id' : ''}`,
     values,
   );
   return result.rows.map(({ id }) => id);
@@ -103,7 +101,7 @@ export async function updateMany<Table extends PgTable & { id: PgColumn }>(
   keys?: (keyof Table['$inferInsert'] & string)[],
 ) {
   if (rows.length === 0) return;
-  const { names, select, values } = incoming(
+  const { names, sources, values } = incoming(
     table,
     rows,
     keys && ['id', ...keys],
@@ -112,24 +110,7 @@ export async function updateMany<Table extends PgTable & { id: PgColumn }>(
     .filter(name => name !== '"id"')
     .map(name => `${name} = incoming.${name}`);
   await tx.$client.query(
-    `update ${getTableName(table)} as stored set ${changes} from (${select}) as incoming(${names}) where stored.id = incoming.id`,
+    `update ${getTableName(table)} as stored set ${changes} from (select ${sources}) as incoming(${names}) where stored.id = incoming.id`,
     values,
   );
-}
-
-interface FlatSelect<Row> {
-  _: { selectedFields: object; result: Row[] };
-  toSQL(): Query;
-}
-
-/** Gives what awaiting the select would. */
-export async function readMany<Row>(tx: Db, query: FlatSelect<Row>) {
-  const { sql: text, params: values } = query.toSQL();
-  const { rows } = await tx.$client.query({
-    text,
-    values,
-    rowMode: 'array',
-    types: { getTypeParser: cellReaderOf },
-  });
-  return rows.map(rowMakerFor<Row>(Object.keys(query._.selectedFields)));
 }

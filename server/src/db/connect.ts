@@ -20,8 +20,10 @@ export interface Database {
   close(): Promise<void>;
 }
 
+export const CASING = 'snake_case';
+
 export const drizzleOn = (client: pg.Pool | pg.PoolClient): Db =>
-  drizzle({ client, casing: 'snake_case' });
+  drizzle({ client, casing: CASING });
 
 const REQUEST_ROLE = 'dispensary_request';
 

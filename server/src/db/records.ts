@@ -5,7 +5,8 @@ import { idSchema, type PageQuery } from '@dispensary/domain';
 
 import { invalid, notFound } from '../http/errors';
 import type { Work } from '../work';
-import { anyOf, readMany } from './bulk';
+import { anyOf } from './bulk';
+import { readerOf } from './rows';
 
 /** The one row that a query must have found. */
 export function found<Row>([row]: Row[], what: string) {
@@ -58,13 +59,11 @@ export function recordsOf<
       ([key]) => key in schema.shape,
     ),
   );
-  const select = ({ tx }: Work, filter?: SQL) =>
-    tx
-      .select(columns)
-      .from(table as PgTable)
-      .where(filter);
-  const where = async (work: Work, filter?: SQL) =>
-    (await readMany(work.tx, select(work, filter))) as Item[];
+  const read = readerOf(builder =>
+    builder.select(columns).from(table as PgTable),
+  );
+  const where = ({ tx }: Work, filter?: SQL) =>
+    read(tx, filter) as Promise<Item[]>;
 
   return {
     columns: columns as Pick<Table['_']['columns'], Key>,
@@ -75,10 +74,12 @@ export function recordsOf<
     get: async (work: Work, id: string) =>
       found(await where(work, eq(table.id, id)), what),
     async page(work: Work, { limit, cursor }: PageQuery, filter?: SQL) {
-      const query = select(work, and(filter, afterCursor(table.id, cursor)))
-        .orderBy(table.id)
-        .limit(limit + 1);
-      return toPage((await readMany(work.tx, query)) as Item[], limit);
+      const rows = await read(
+        work.tx,
+        and(filter, afterCursor(table.id, cursor)),
+        { by: table.id, limit: limit + 1 },
+      );
+      return toPage(rows as Item[], limit);
     },
   };
 }

@@ -12,7 +12,7 @@ import { movements } from '../db/schema';
 import type { Work } from '../work';
 import {
   movementRecords,
-  readPackagesByTag,
+  readFedPackages,
   settleMovements,
   tallyMovements,
 } from './settleMovements';
@@ -52,7 +52,7 @@ export async function retryKept(
   kept: FeedMovement[],
 ) {
   if (kept.length === 0) return [];
-  const targets = await readPackagesByTag(work, locationId, kept);
+  const targets = await readFedPackages(work, locationId, kept);
   const settled = await settleMovements(work, locationId, kept, targets);
   await saveKept(work, settled);
   return settled;

@@ -10,8 +10,8 @@ import {
 } from '@dispensary/domain';
 
 import { getLocation } from '../catalog/locations';
-import { readMany } from '../db/bulk';
 import { atLocation } from '../db/records';
+import { readMany } from '../db/rows';
 import {
   discrepancies,
   ledgerEntries,

@@ -23,7 +23,7 @@ import { readKept, saveKept } from './keptMovements';
 import {
   movementRecords,
   type PackagesByTag,
-  readPackagesByTag,
+  readFedPackages,
   settleMovements,
   tallyMovements,
 } from './settleMovements';
@@ -35,7 +35,7 @@ export async function openBatch<Item extends ReportedMovement>(
   reported: Item[],
 ) {
   await work.lock(locationId);
-  const targets = await readPackagesByTag(work, locationId, reported);
+  const targets = await readFedPackages(work, locationId, reported);
   const recorded = await movementRecords.where(
     work,
     and(

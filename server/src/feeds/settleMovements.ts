@@ -17,8 +17,9 @@ import {
 
 import { dateIncludedSales } from '../approvals/importedChanges';
 import { postMovements } from '../approvals/lateMovements';
-import { anyOf, readMany } from '../db/bulk';
+import { anyOf } from '../db/bulk';
 import { recordsOf } from '../db/records';
+import { readMany } from '../db/rows';
 import { locations, movements, packages, products } from '../db/schema';
 import { everHeldAt } from '../ledger/readPackages';
 import type { Work } from '../work';
@@ -31,7 +32,7 @@ export const movementRecords = recordsOf(
 
 export type PackagesByTag = Map<string, FedPackage>;
 
-export async function readPackagesByTag(
+export async function readFedPackages(
   { tx }: Work,
   locationId: string,
   named: { tag: string }[],

@@ -10,7 +10,8 @@ import {
 
 import { productRecords } from '../catalog/products';
 import { roomRecords } from '../catalog/rooms';
-import { anyOf, columnsOf, readMany } from '../db/bulk';
+import { anyOf, columnsOf } from '../db/bulk';
+import { readMany } from '../db/rows';
 import {
   discrepancies,
   imports,

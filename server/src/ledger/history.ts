@@ -2,8 +2,8 @@ import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
 
 import type { PageQuery } from '@dispensary/domain';
 
-import { readMany } from '../db/bulk';
 import { badCursor, toPage } from '../db/records';
+import { readMany } from '../db/rows';
 import { ledgerEntries } from '../db/schema';
 import type { Work } from '../work';
 import { getPackage } from './readPackages';

@@ -64,19 +64,20 @@ function entryFor(
 /**
  * L2: the one way to change a package's quantity, room or status. Applies the
  * postings in order, all or none, and answers with the changed packages.
+ * `stock` spares a read, if the caller has just read them under the lock.
  */
 export async function postEntries(
   work: Work,
   locationId: string,
   postings: readonly Posting[],
+  stock?: ReadonlyMap<string, Package>,
 ) {
   if (postings.length === 0) return [];
   const version = await work.lock(locationId);
-  const changed = await readPackagesById(
-    work,
-    locationId,
-    unique(postings.map(posting => posting.packageId)),
-  );
+  const packageIds = unique(postings.map(posting => posting.packageId));
+  const changed = stock
+    ? packageIds.flatMap(id => stock.get(id) ?? []).map(pkg => ({ ...pkg }))
+    : await readPackagesById(work, locationId, packageIds);
   const byId = indexById(changed);
 
   const entries = postings.map(posting => {

@@ -2,10 +2,10 @@ import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import type { api, Package, ParsedQueryOf } from '@dispensary/domain';
 
-import { anyOf, readMany } from '../db/bulk';
-import type { Db } from '../db/connect';
+import { anyOf } from '../db/bulk';
 import { prepared } from '../db/prepared';
 import { afterCursor, atLocation, found, toPage } from '../db/records';
+import { readerOf } from '../db/rows';
 import { packageDepartures, packages, products } from '../db/schema';
 import type { Work } from '../work';
 
@@ -28,25 +28,30 @@ export const packageRecordColumns = {
   ) as SQL<number | null>,
 };
 
-const selectPackages = (tx: Db, filter: SQL | undefined) =>
-  tx
+const withProduct = eq(products.id, packages.productId);
+
+const read = readerOf(builder =>
+  builder
     .select(packageRecordColumns)
     .from(packages)
-    .innerJoin(products, eq(products.id, packages.productId))
-    .where(filter);
+    .innerJoin(products, withProduct),
+);
 
 /** The filter may name columns of packages and of products. */
 export const readPackages = (
   work: Work,
   filter: SQL | undefined,
-): Promise<Package[]> => readMany(work.tx, selectPackages(work.tx, filter));
+): Promise<Package[]> => read(work.tx, filter);
 
 function packageReaderBy(key: 'id' | 'tag') {
   // A scan or a sale names one package, which takes less time to read than to plan for.
   const one = prepared(db =>
-    selectPackages(db, eq(packages[key], sql.placeholder('value'))).prepare(
-      `package_by_${key}`,
-    ),
+    db
+      .select(packageRecordColumns)
+      .from(packages)
+      .innerJoin(products, withProduct)
+      .where(eq(packages[key], sql.placeholder('value')))
+      .prepare(`package_by_${key}`),
   );
   return async (
     work: Work,
@@ -90,12 +95,7 @@ export async function listPackages(
     afterCursor(packages.id, cursor),
   );
   return toPage(
-    await readMany(
-      work.tx,
-      selectPackages(work.tx, filter)
-        .orderBy(packages.id)
-        .limit(limit + 1),
-    ),
+    await read(work.tx, filter, { by: packages.id, limit: limit + 1 }),
     limit,
   );
 }

@@ -10,7 +10,7 @@ import {
 } from '@dispensary/domain';
 
 import type { Actor } from '../auth/actor';
-import { readMany } from '../db/bulk';
+import { readMany } from '../db/rows';
 import { ledgerEntries, packages, submittedCounts } from '../db/schema';
 import { readPackages } from '../ledger/readPackages';
 import { hasRegulator } from '../regulator/connection';

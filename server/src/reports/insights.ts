@@ -9,7 +9,8 @@ import {
   toLoss,
 } from '@dispensary/domain';
 
-import { columnsOf, readMany } from '../db/bulk';
+import { columnsOf } from '../db/bulk';
+import { readMany } from '../db/rows';
 import { audits, discrepancies, submittedCounts } from '../db/schema';
 import type { Work } from '../work';
 import { type Letterhead, readLetterhead } from './letterhead';

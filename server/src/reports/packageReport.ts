@@ -12,7 +12,7 @@ import {
 } from '@dispensary/domain';
 
 import { discrepancyRecords } from '../approvals/discrepancyRecords';
-import { readMany } from '../db/bulk';
+import { readMany } from '../db/rows';
 import { discrepancies, ledgerEntries } from '../db/schema';
 import { ledgerEntryColumns } from '../ledger/history';
 import { getPackage } from '../ledger/readPackages';

@@ -3,7 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { costOf, totalsOf } from '@dispensary/domain';
 
-import { readMany } from '../db/bulk';
+import { readMany } from '../db/rows';
 import {
   ledgerEntries,
   packageDepartures,

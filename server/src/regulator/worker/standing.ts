@@ -9,8 +9,9 @@ import {
 } from '@dispensary/domain';
 
 import { discrepancyRecords } from '../../approvals/discrepancyRecords';
-import { anyOf, readMany } from '../../db/bulk';
+import { anyOf } from '../../db/bulk';
 import { found } from '../../db/records';
+import { readMany } from '../../db/rows';
 import {
   discrepancies,
   ledgerEntries,
