@@ -6,6 +6,7 @@ import {
   expect,
   test as base,
 } from './support/fixtures';
+import { pick } from './support/forms';
 
 const test = base.extend({
   shop: ({ store }, use) => use(shopFloor(store)),
@@ -125,7 +126,7 @@ test('search, filters, sorting and totals', async ({
     ['Costliest first', ['Citrus', 'Blue', 'Mango']],
   ]) {
     await button(page, /^Sort$/).click();
-    await button(page, sort).click();
+    await pick(page, sort);
     await expect.poll(() => order(page)).toEqual(names);
   }
   await list(page, 'Losses').click();

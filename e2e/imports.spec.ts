@@ -9,7 +9,7 @@ import { storeDay } from '../server/test/storeDay';
 import { findDiscrepancies } from '../server/test/testRegulator';
 import { chooseFile, download } from './support/files';
 import { button, checkScreen, expect, test } from './support/fixtures';
-import { field, picker, press, tab } from './support/forms';
+import { field, pick, picker, press, tab } from './support/forms';
 import { sees } from './support/review';
 import { inHand, typeCode, typeQuantity } from './support/scanning';
 
@@ -44,7 +44,8 @@ test('a 3,000-row Metrc export is imported, audited, approved and pushed, while 
   await press(inHand(page), 'Matches');
   await press(page, 'Finish');
   await picker(page, 'Reason').selectOption('damaged');
-  await press(page, 'Submit', 'Skip them');
+  await press(page, 'Submit');
+  await pick(page, 'Skip them and submit');
   await sees(page, '2 of 1,000');
 
   await press(follower, 'Approvals.*1', 'Approve and push to regulator');

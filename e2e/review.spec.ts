@@ -1,5 +1,5 @@
 import { button, checkScreen, expect } from './support/fixtures';
-import { dialog, field, heading, picker, press } from './support/forms';
+import { dialog, field, heading, pick, picker, press } from './support/forms';
 import { sees, test } from './support/review';
 import {
   inHand,
@@ -136,7 +136,8 @@ test('uncounted, misplaced and unmatched items each have their action', async ({
   await picker(page, 'Reason').selectOption('theft');
   await press(page, 'Link to a package');
   await page.getByRole('checkbox', { name: 'Tincture' }).click();
-  await press(page, 'Finish', 'Submit', 'Skip them and submit');
+  await press(page, 'Finish', 'Submit');
+  await pick(page, 'Skip them and submit');
   await sees(page, '3 of 4 counted: a partial audit');
   expect(await audit.deltas()).toEqual({ [gone.id]: -10 });
   expect((await audit.line(relabelled)).countedQty).toBe(2);

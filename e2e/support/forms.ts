@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 export const field = (page, label) =>
   page.getByRole('textbox', { name: label, exact: true });
 
@@ -23,4 +25,14 @@ export async function press(page, ...labels) {
       .getByRole('button', { name: new RegExp(`^${label}`) })
       .last()
       .click();
+}
+
+/** Picks from an action sheet, which ignores presses while it slides in. */
+export async function pick(page, label) {
+  const option = page.getByRole('button', { name: label, exact: true });
+  await option.waitFor();
+  await expect(async () => {
+    if (await option.isVisible()) await option.click({ timeout: 2000 });
+    await expect(option).toBeHidden({ timeout: 2000 });
+  }).toPass();
 }
