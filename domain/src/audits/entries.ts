@@ -1,4 +1,5 @@
 import { groupBy } from '../collections';
+import { GrowingMap } from './GrowingMap';
 import type { CountEntry, EntryKind } from './records';
 import type { NewCount } from './requests';
 
@@ -59,8 +60,8 @@ export const lineIdOf = (
 ) => entry.packageId ?? entry.productId ?? unmatchedLineId(entry.code);
 
 export interface StandingEntries {
-  byLine: Map<string, CountEntry[]>;
-  lineIdByUnit: Map<string, string>;
+  byLine: GrowingMap<CountEntry[]>;
+  lineIdByUnit: GrowingMap<string>;
   /** From an unmatched line's id to its package's. */
   links: Map<string, string | null>;
   withdrawn: Set<string>;
@@ -110,8 +111,8 @@ export function standingEntries(entries: readonly CountEntry[]) {
   }
 
   const standing: StandingEntries = {
-    byLine: new Map(),
-    lineIdByUnit: new Map(),
+    byLine: new GrowingMap(),
+    lineIdByUnit: new GrowingMap(),
     links,
     withdrawn,
   };
@@ -133,7 +134,7 @@ export function extendStanding(earlier: StandingEntries, added: CountEntry[]) {
         entry.kind === 'link' ||
         earlier.withdrawn.has(entry.id),
     ) ||
-    unitIds.some(unitId => earlier.lineIdByUnit.has(unitId)) ||
+    unitIds.some(unitId => earlier.lineIdByUnit.get(unitId)) ||
     new Set(unitIds).size < unitIds.length
   )
     return undefined;
@@ -141,8 +142,8 @@ export function extendStanding(earlier: StandingEntries, added: CountEntry[]) {
 
   const standing = {
     ...earlier,
-    byLine: new Map(earlier.byLine),
-    lineIdByUnit: new Map(earlier.lineIdByUnit),
+    byLine: earlier.byLine.copy(),
+    lineIdByUnit: earlier.lineIdByUnit.copy(),
   };
   return { standing, lineIds: place(standing, live) };
 }

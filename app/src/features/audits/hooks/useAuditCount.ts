@@ -1,10 +1,10 @@
 import { useCallback, useMemo } from 'react';
 
 import { useTables } from '@/data';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
 
 import { tallyOf, watchTallies } from '../liveTally';
 import { useRecordEntries } from './useRecordEntries';
-import { useWhileFocused } from './useWhileFocused';
 
 /** An open audit's lines as this device knows them, and the way to add to them. */
 export function useAuditCount(auditId: string) {

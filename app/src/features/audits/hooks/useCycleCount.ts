@@ -10,8 +10,7 @@ import {
 } from '@dispensary/domain';
 
 import { useLocation, useRecords, useServerNow, useTable } from '@/data';
-
-import { useWhileFocused } from './useWhileFocused';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
 
 // Home, Insights and the list of what is due share one ranking.
 const cycleCountOf = weakMapMemoize(

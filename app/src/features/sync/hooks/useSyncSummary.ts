@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { useConnection } from '@/data';
 import { useUserSession, useWorkspace } from '@/data/hooks/context';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
 
 const SUMMARIES = {
   refused: { label: 'Needs attention', icon: 'syncProblem', tone: 'danger' },
@@ -16,13 +17,8 @@ export function useSyncSummary() {
   const { online } = useConnection();
   const { outbox } = useUserSession();
   const workspace = useWorkspace();
-  const hasRefused = useSyncExternalStore(
-    outbox.changed.subscribe,
-    () => outbox.count('refused') > 0,
-  );
-  const hasWaiting = useSyncExternalStore(
-    outbox.changed.subscribe,
-    () => outbox.count('waiting') > 0,
+  const queue = useWhileFocused(outbox.changed.subscribe, () =>
+    (['refused', 'waiting'] as const).find(state => outbox.count(state) > 0),
   );
   const copy = useSyncExternalStore(workspace.statusChanged.subscribe, () =>
     workspace.status.error
@@ -32,7 +28,7 @@ export function useSyncSummary() {
         : 'sending',
   );
 
-  if (hasRefused) return SUMMARIES.refused;
+  if (queue === 'refused') return SUMMARIES.refused;
   if (!online) return SUMMARIES.offline;
-  return hasWaiting ? SUMMARIES.sending : SUMMARIES[copy];
+  return queue ? SUMMARIES.sending : SUMMARIES[copy];
 }
