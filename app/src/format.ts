@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
-import { localDateTime } from '@dispensary/domain';
+import { localDateTime, sortByName } from '@dispensary/domain';
 
 dayjs.extend(relativeTime);
 
@@ -34,3 +34,12 @@ export const formatAgo = (at: string) =>
 
 export const joinDetails = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
+
+/** Named records as the choices of a picker. */
+export const optionsByName = (
+  records: readonly { id: string; name: string }[],
+) =>
+  sortByName(records, record => record.name).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));

@@ -67,7 +67,3 @@ option {
     visibility: hidden;
   }
 }
-
-div:has(> [data-list-cell]) {
-  reading-flow: source-order;
-}

@@ -14,10 +14,8 @@ import { Stack, stackScreens, withoutHeader } from './ScreenStack';
 import { Tabs } from './Tabs';
 import type { SessionStage } from './types';
 
-const documentTitle = {
-  formatter: (options?: { title?: string }) =>
-    [options?.title, 'Dispensary Inventory'].filter(Boolean).join(' · '),
-};
+// Each screen names itself. Doing so through its options would render every navigator again.
+const documentTitle = { enabled: false };
 
 /** Mounted afresh for each stage, user and location. */
 export function Navigation({

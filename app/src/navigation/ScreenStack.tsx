@@ -10,6 +10,7 @@ import {
 } from '@react-navigation/native-stack';
 
 import { ScreenChromeContext } from '@/components';
+import { host } from '@/modules/host';
 import { useIsDesk } from '@/theme';
 
 import { AccessGate } from './AccessGate';
@@ -50,7 +51,11 @@ function RoutedScreen({
       ...appChrome,
       isAboveTabBar,
       onBack: isFirst ? undefined : goBack,
-      onTitle: (title: string) => navigation.setOptions({ title }),
+      onTitle(title: string) {
+        const show = () => host.showTitle?.(title);
+        if (navigation.isFocused()) show();
+        return navigation.addListener('focus', show);
+      },
     }),
     [appChrome, isAboveTabBar, isFirst, navigation],
   );

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName, Sheet, Text, Touchable } from '@/components';
 import { LookUp } from '@/features/stock/components/LookUp';
@@ -15,7 +16,7 @@ import {
   useIsDesk,
 } from '@/theme';
 
-import { navigate, tabRoute } from './actions';
+import { navigate, navigationRef, tabRoute } from './actions';
 import { screensByStage } from './registry';
 import { type TabName, TABS } from './types';
 
@@ -26,17 +27,16 @@ const icons: Record<TabName, IconName> = {
   Settings: 'settings',
 };
 
-/** A bar along the bottom of a phone, and a rail down the side at a desk. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface BarProps {
+  currentRoute: string | undefined;
+}
+
+const Bar = memo(function Bar({ currentRoute }: BarProps) {
   const colors = useColors();
   const isDesk = useIsDesk();
+  const insets = useSafeAreaInsets();
   const [isLookingUp, setIsLookingUp] = useState(false);
   const closeLookUp = () => setIsLookingUp(false);
-
-  const current = state.routes[state.index];
-  const topName = current && getFocusedRouteNameFromRoute(current);
-  const top = screensByStage.inLocation.find(({ name }) => name === topName);
-  if (!isDesk && top?.presentation === 'fullScreen') return null;
 
   const styles = isDesk ? rail : bar;
   return (
@@ -55,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     >
       <View role="tablist" style={styles.tabs}>
         {TABS.map(tab => {
-          const isCurrent = current?.name === tabRoute(tab);
+          const isCurrent = currentRoute === tabRoute(tab);
           const tone = isCurrent ? 'accent' : 'secondary';
           return (
             <Touchable
@@ -63,7 +63,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={isCurrent}
               onPress={() =>
-                isCurrent ? navigate(tab) : navigation.navigate(tabRoute(tab))
+                isCurrent
+                  ? navigate(tab)
+                  : navigationRef.navigate(tabRoute(tab))
               }
               style={[
                 styles.tab,
@@ -100,6 +102,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       </Sheet>
     </View>
   );
+});
+
+/** A bar along the bottom of a phone, and a rail down the side at a desk. */
+export function TabBar({ state }: BottomTabBarProps) {
+  const current = state.routes[state.index];
+  const topName = current && getFocusedRouteNameFromRoute(current);
+  const top = screensByStage.inLocation.find(({ name }) => name === topName);
+  if (!useIsDesk() && top?.presentation === 'fullScreen') return null;
+  return <Bar currentRoute={current?.name} />;
 }
 
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
+import { Platform, View } from 'react-native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { OutOfReach } from '@/components';
 import { useFocused } from '@/hooks/useFocused';
 import { useIsDesk } from '@/theme';
 
@@ -28,7 +28,16 @@ function TabStack({ tab }: { tab: TabName }) {
     ),
     [tab],
   );
-  return <OutOfReach when={!useFocused()}>{stack}</OutOfReach>;
+  // A browser leaves the other tabs in the page, within reach of the keyboard.
+  const isCovered = !useFocused() && Platform.OS === 'web';
+  return (
+    <View
+      aria-hidden={isCovered}
+      style={{ flex: 1, display: isCovered ? 'none' : 'flex' }}
+    >
+      {stack}
+    </View>
+  );
 }
 
 export function Tabs() {

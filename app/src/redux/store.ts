@@ -50,6 +50,8 @@ export async function openStore(storage: Storage) {
       defaults({ serializableCheck: false, immutableCheck: false }).concat(
         queries.middleware,
       ),
+    // By default, screens hear of an answer a frame late.
+    enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
     devTools: false,
   });
   const persistor = await new Promise<Persistor>(resolve => {

@@ -1,15 +1,19 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import Color from 'color';
 
-// In a browser these become classes, which cost far less than inline colours do.
-export const ink = weakMapMemoize(
-  (color: string) => StyleSheet.create({ style: { color } }).style,
-);
-export const ground = weakMapMemoize(
-  (backgroundColor: string) =>
-    StyleSheet.create({ style: { backgroundColor } }).style,
-);
+/** A style that depends on one value. In a browser it becomes a class, which costs far less than an inline style. */
+export const styleFor = <Value, Style extends TextStyle>(
+  make: (value: Value) => Style,
+) =>
+  weakMapMemoize(
+    (value: Value) => StyleSheet.create({ style: make(value) }).style,
+  );
+
+export const ink = styleFor((color: string) => ({ color }));
+export const ground = styleFor((backgroundColor: string) => ({
+  backgroundColor,
+}));
 
 /** A wash of a colour, on which that colour's text stays readable. */
 export const tint = weakMapMemoize((color: string) =>

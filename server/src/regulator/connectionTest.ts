@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import {
+  compareNames,
   type ConnectionTest,
   REASON_LABELS,
   reasonSchema,
@@ -51,7 +52,7 @@ export async function testConnection(
   }
 
   const checks = stores
-    .sort((a, b) => a.name.localeCompare(b.name))
+    .sort((a, b) => compareNames(a.name, b.name))
     .map(async ({ id, name, licenseNumber }) => ({
       id,
       name,

@@ -74,7 +74,8 @@ export function Card({
         ground(useColors().card),
       ]}
     >
-      <View style={isFirst && styles.withoutHairline}>{children}</View>
+      {isFirst && <View style={styles.withoutHairline} />}
+      {children}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  Fragment,
   isValidElement,
   memo,
   type ReactNode,
@@ -43,6 +44,8 @@ export interface GroupedListProps<Item> {
   footer?: ReactNode;
   empty?: EmptyStateProps;
   loading?: boolean;
+  /** How many rows fill a phone's screen, if fewer than plain ones would. */
+  screenful?: number;
   onEndReached?: () => void;
   ref?: Ref<GroupedListHandle>;
 }
@@ -68,7 +71,6 @@ function flatten<Item>(sections: readonly ListSection<Item>[], limit: number) {
   return entries.slice(0, limit);
 }
 
-const DRAW_DISTANCE = 250;
 /** Placing thousands of rows waits until someone scrolls this far. */
 const FIRST_ENTRIES = 80;
 
@@ -76,9 +78,6 @@ const typeOf = (entry: { type: string }) => entry.type;
 
 // A row added on top, such as the latest scan, must push the others down.
 const keepOffset = { disabled: true };
-
-// By default the list measures again after every two rows.
-const drawScreenfulAtOnce = { initialDrawBatchSize: 12 };
 
 const isSameElement = (a: ReactNode, b: ReactNode) =>
   isValidElement(a) &&
@@ -103,18 +102,28 @@ function List<Item>({
   footer,
   empty,
   loading,
+  screenful = 10,
   onEndReached,
   ref,
 }: GroupedListProps<Item>) {
   const [limit, setLimit] = useState(FIRST_ENTRIES);
   const entries = useMemo(() => flatten(sections, limit), [sections, limit]);
-  // Rows beyond the screen's edge wait until those on it are showing.
-  const drawDistance = useAfterPaint(DRAW_DISTANCE, 0);
+  // FlashList needs several passes to measure and place its rows. So the first
+  // screenful is drawn as part of its header, and it gets the rest a frame later.
+  const leading = entries.slice(0, screenful + 1);
+  const isPainted = useAfterPaint(true, entries.length === leading.length);
+  const rest = useMemo(
+    () => (isPainted ? entries.slice(leading.length) : []),
+    [isPainted, entries, leading.length],
+  );
   const list = useRef<FlashListRef<Entry<Item>>>(null);
   useImperativeHandle(ref, () => ({
     scrollToTop: () =>
       list.current?.scrollToOffset({ offset: 0, animated: false }),
   }));
+
+  const keyOfEntry = (entry: Entry<Item>) =>
+    `${entry.section.key}/${entry.type === 'row' ? keyOf(entry.item) : entry.type}`;
 
   function renderEntry({ item: entry }: { item: Entry<Item> }) {
     const { key, data, footer, ...titles } = entry.section;
@@ -138,18 +147,21 @@ function List<Item>({
   return (
     <FlashList
       ref={list}
-      data={entries}
-      drawDistance={drawDistance}
-      overrideProps={drawScreenfulAtOnce}
+      data={rest}
       CellRendererComponent={ListCell}
       renderItem={renderEntry}
       getItemType={typeOf}
-      keyExtractor={entry =>
-        `${entry.section.key}/${entry.type === 'row' ? keyOf(entry.item) : entry.type}`
+      keyExtractor={keyOfEntry}
+      ListHeaderComponent={
+        <>
+          {header}
+          {entries.length === 0 && <Group loading={loading} empty={empty} />}
+          {leading.map(item => (
+            <Fragment key={keyOfEntry(item)}>{renderEntry({ item })}</Fragment>
+          ))}
+        </>
       }
-      ListHeaderComponent={<>{header}</>}
-      ListFooterComponent={<>{footer}</>}
-      ListEmptyComponent={<Group loading={loading} empty={empty} />}
+      ListFooterComponent={<>{isPainted && footer}</>}
       onEndReached={
         entries.length === limit ? () => setLimit(Infinity) : onEndReached
       }
@@ -161,7 +173,7 @@ function List<Item>({
   );
 }
 
-/** Groups of any length. Only the rows in view are mounted, and they rest while their screen is covered. */
+/** Groups of any length. Only the first rows and those in view are mounted, and they rest while their screen is covered. */
 export function GroupedList<Item>(props: GroupedListProps<Item>) {
   const shown = useRef<ReactNode>(null);
   if (useFocused() || !shown.current) shown.current = <List {...props} />;

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import type { StyleProp, TextStyle } from 'react-native';
 
-import { type Tone, toneColor, useColors } from '@/theme';
+import { ink, styleFor, type Tone, toneColor, useColors } from '@/theme';
 
 import { glyphs } from './glyphs';
 
@@ -13,7 +14,15 @@ export interface IconProps {
   tone?: Tone;
   /** For an icon on a filled surface, where no tone applies. */
   color?: string;
+  style?: StyleProp<TextStyle>;
 }
+
+const square = styleFor((size: number) => ({
+  width: size,
+  height: size,
+  fontSize: size,
+  lineHeight: size,
+}));
 
 /** Always decoration: the control around it carries the label. */
 export const Icon = memo(function Icon({
@@ -21,15 +30,14 @@ export const Icon = memo(function Icon({
   size = 22,
   tone = 'default',
   color,
+  style,
 }: IconProps) {
   const colors = useColors();
   return (
     <MaterialDesignIcons
       aria-hidden
       name={glyphs[name]}
-      size={size}
-      color={color ?? toneColor(colors, tone)}
-      style={{ width: size, height: size, lineHeight: size }}
+      style={[square(size), ink(color ?? toneColor(colors, tone)), style]}
     />
   );
 });

@@ -1,15 +1,18 @@
 import { createContext, type PropsWithChildren, useContext } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { space } from '@/theme';
+import { space, styleFor } from '@/theme';
 
 const PaddedContext = createContext(false);
 
+const pageMargins = styleFor((marginBottom: number) => ({
+  marginHorizontal: space.lg,
+  marginBottom,
+}));
+
 /** A block's margins: its own on the bare page, none where its parent is padded. */
 export const usePageMargins = (marginBottom: number) =>
-  useContext(PaddedContext)
-    ? undefined
-    : { marginHorizontal: space.lg, marginBottom };
+  useContext(PaddedContext) ? undefined : pageMargins(marginBottom);
 
 /** A view that spaces its children itself. */
 export function Padded(props: ViewProps) {

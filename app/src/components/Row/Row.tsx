@@ -116,9 +116,7 @@ function RowContent({
         chevron &&
         !kind &&
         !trailing && (
-          <View style={styles.chevron}>
-            <Icon name="forward" tone="secondary" />
-          </View>
+          <Icon name="forward" tone="secondary" style={styles.chevron} />
         )
       )}
     </>
@@ -137,33 +135,41 @@ export const Row = memoPressable(function Row(props: RowProps) {
     accessibilityLabel,
   } = props;
   const colors = useColors();
+  // A control that comes and goes must not remount the row, which may have the focus.
+  const sharesLine = 'trailing' in props;
+  const style = [styles.content, sharesLine && styles.fill];
+  const content = onPress ? (
+    <Touchable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={onPress}
+      style={style}
+    >
+      <RowContent {...props} />
+    </Touchable>
+  ) : (
+    <View
+      accessible
+      role={accessibilityLabel ? 'group' : undefined}
+      aria-label={accessibilityLabel}
+      style={style}
+    >
+      <RowContent {...props} />
+    </View>
+  );
   return (
     <View style={selected && ground(tint(colors.accentFill))}>
       <Hairline afterIcon={!!icon} />
-      <View style={styles.line}>
-        {onPress ? (
-          <Touchable
-            role={checked === undefined ? 'button' : 'checkbox'}
-            aria-checked={checked}
-            aria-label={accessibilityLabel}
-            disabled={disabled}
-            onPress={onPress}
-            style={styles.content}
-          >
-            <RowContent {...props} />
-          </Touchable>
-        ) : (
-          <View
-            accessible
-            role={accessibilityLabel ? 'group' : undefined}
-            aria-label={accessibilityLabel}
-            style={styles.content}
-          >
-            <RowContent {...props} />
-          </View>
-        )}
-        {!!trailing && <Padded style={styles.trailing}>{trailing}</Padded>}
-      </View>
+      {sharesLine ? (
+        <View style={styles.line}>
+          {content}
+          {!!trailing && <Padded style={styles.trailing}>{trailing}</Padded>}
+        </View>
+      ) : (
+        content
+      )}
       {!!children && <Padded style={styles.below}>{children}</Padded>}
     </View>
   );
@@ -171,8 +177,8 @@ export const Row = memoPressable(function Row(props: RowProps) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

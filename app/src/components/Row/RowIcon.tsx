@@ -17,31 +17,39 @@ export function RowIcon({
   iconBadge,
 }: RowIconProps) {
   const colors = useColors();
+  const tile = (
+    <Icon
+      name={icon}
+      tone={iconTone}
+      size={20}
+      style={[styles.tile, ground(colors.fill)]}
+    />
+  );
+  if (!iconBadge) return tile;
   return (
-    <View style={[styles.tile, ground(colors.fill)]}>
-      <Icon name={icon} tone={iconTone} size={20} />
-      {iconBadge && (
-        <View style={[styles.badge, ground(colors.card)]}>
-          <Icon name={iconBadge.icon} tone={iconBadge.tone} size={16} />
-        </View>
-      )}
+    <View>
+      {tile}
+      <Icon
+        name={iconBadge.icon}
+        tone={iconBadge.tone}
+        size={16}
+        style={[styles.badge, ground(colors.card)]}
+      />
     </View>
   );
 }
 
+const box = (side: number, borderRadius: number) =>
+  ({
+    width: side,
+    height: side,
+    lineHeight: side,
+    textAlign: 'center',
+    borderRadius,
+    overflow: 'hidden',
+  }) as const;
+
 const styles = StyleSheet.create({
-  tile: {
-    width: size.iconTile,
-    height: size.iconTile,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.icon,
-  },
-  badge: {
-    position: 'absolute',
-    right: -6,
-    bottom: -6,
-    padding: 1,
-    borderRadius: radius.pill,
-  },
+  tile: box(size.iconTile, radius.icon),
+  badge: { ...box(18, 9), position: 'absolute', right: -6, bottom: -6 },
 });

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { size, useColors, useIsDesk } from '@/theme';
+import { ground, size, styleFor, useColors, useIsDesk } from '@/theme';
 
 import { SearchField, type SearchFieldProps } from '../SearchField';
 import { ScreenChromeContext } from './chrome';
@@ -26,6 +26,11 @@ export interface ScreenProps extends HeaderProps {
   children?: ReactNode;
 }
 
+const columnOf = styleFor(
+  (maxWidth: number) =>
+    ({ width: '100%', maxWidth, alignSelf: 'center' }) as const,
+);
+
 export function Screen({
   search,
   footer,
@@ -39,7 +44,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { banner, onTitle, isAboveTabBar } = useContext(ScreenChromeContext);
   const isSplit = useIsDesk() && !!detail;
-  const column = [styles.column, { maxWidth: size[isSplit ? 'wide' : width] }];
+  const column = columnOf(size[isSplit ? 'wide' : width]);
   useEffect(() => onTitle?.(header.title), [onTitle, header.title]);
 
   return (
@@ -47,8 +52,8 @@ export function Screen({
       role="main"
       style={[
         styles.fill,
+        ground(colors.page),
         {
-          backgroundColor: colors.page,
           paddingTop: insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
@@ -75,9 +80,11 @@ export function Screen({
             ) : (
               <View style={[styles.fill, column]}>{children}</View>
             )}
-            <View style={column}>
-              <Footer>{footer}</Footer>
-            </View>
+            {!!footer && (
+              <View style={column}>
+                <Footer>{footer}</Footer>
+              </View>
+            )}
           </View>
           {isSplit && (
             <View style={styles.fill}>
@@ -95,5 +102,4 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row' },
-  column: { width: '100%', alignSelf: 'center' },
 });

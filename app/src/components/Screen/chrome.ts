@@ -5,7 +5,8 @@ export interface ScreenChrome {
   banner?: ReactNode;
   headerAccessory?: ReactNode;
   onBack?: () => void;
-  onTitle?: (title: string) => void;
+  /** Returns the function to call once the title no longer holds. */
+  onTitle?: (title: string) => () => void;
   /** The tab bar already keeps the screen clear of the home bar. */
   isAboveTabBar?: boolean;
 }

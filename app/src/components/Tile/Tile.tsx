@@ -44,12 +44,7 @@ export function Tile({
     <>
       <Text variant="button">{label}</Text>
       <View style={styles.top}>
-        <View
-          style={[
-            styles.icon,
-            { backgroundColor: tint(toneColor(colors, tone)) },
-          ]}
-        >
+        <View style={[styles.icon, ground(tint(toneColor(colors, tone)))]}>
           <Icon name={icon} tone={tone} />
         </View>
         <View style={styles.figure}>

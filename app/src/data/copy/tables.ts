@@ -15,24 +15,28 @@ export const TABLE_NAMES = [
 
 export type TableName = (typeof TABLE_NAMES)[number];
 export type RowOf<Name extends TableName> = Changes[Name][number];
-export type Tables = { [Name in TableName]: LayeredTable<RowOf<Name>> };
+export type LayeredTables = { [Name in TableName]: LayeredTable<RowOf<Name>> };
 
 export const createTables = () =>
   Object.fromEntries(
     TABLE_NAMES.map((name): [string, unknown] => [name, new LayeredTable()]),
-  ) as Tables;
+  ) as LayeredTables;
 
-export function commitTables(tables: Tables) {
+export function commitTables(tables: LayeredTables) {
   for (const name of TABLE_NAMES) tables[name].commit();
 }
 
-export const confirmedRows = (tables: Tables): Partial<Changes> =>
+export const confirmedRows = (tables: LayeredTables): Partial<Changes> =>
   Object.fromEntries(
     TABLE_NAMES.map(name => [name, tables[name].confirmedRows()]),
   );
 
 /** The server sends them again if an audit comes to need them. */
-export function dropOldStockChanges({ audits, counts, stockChanges }: Tables) {
+export function dropOldStockChanges({
+  audits,
+  counts,
+  stockChanges,
+}: LayeredTables) {
   const [since] = audits
     .all()
     .filter(({ status }) => status === 'open')
@@ -42,14 +46,14 @@ export function dropOldStockChanges({ audits, counts, stockChanges }: Tables) {
     if (!since || occurredAt < since) stockChanges.remove(id);
 }
 
-export function clearTables(tables: Tables) {
+export function clearTables(tables: LayeredTables) {
   for (const name of TABLE_NAMES) {
     for (const { id } of tables[name].confirmedRows()) tables[name].remove(id);
   }
 }
 
 function putNewer<Name extends TableName>(
-  tables: Tables,
+  tables: LayeredTables,
   name: Name,
   rows: RowOf<Name>[] = [],
 ) {
@@ -60,7 +64,7 @@ function putNewer<Name extends TableName>(
   }
 }
 
-export function applyChanges(tables: Tables, changes: Partial<Changes>) {
+export function applyChanges(tables: LayeredTables, changes: Partial<Changes>) {
   for (const name of TABLE_NAMES) putNewer(tables, name, changes[name]);
 
   for (const { id, version } of changes.departures ?? []) {

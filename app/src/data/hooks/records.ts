@@ -78,7 +78,6 @@ export function useCopyState(): Query<true> {
     data: downloaded || undefined,
     error,
     isLoading: !downloaded && !error,
-    isRefreshing: false,
     refetch: workspace.sync,
   };
 }

@@ -1,9 +1,9 @@
 import type { Edit } from '../copy/Table';
-import type { RowOf, TableName, Tables } from '../copy/tables';
+import type { LayeredTables, RowOf, TableName } from '../copy/tables';
 import type { Call } from '../server/http';
 
 /** Lays one edit over the tables, and returns the function that lifts it. */
-export type Patch = (tables: Tables) => () => void;
+export type Patch = (tables: LayeredTables) => () => void;
 
 /** `edit` runs again whenever the server's record changes beneath it. */
 export const patch =

@@ -2,7 +2,7 @@ import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import { type ApiFailure, toResult } from './ApiFailure';
 
-interface Read {
+export interface Read {
   /** Identifies the answer in the cache. */
   key: string;
   fetch(): Promise<unknown>;

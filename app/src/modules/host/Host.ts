@@ -4,6 +4,7 @@ import type { Client } from '@/data/Client';
 export interface Host {
   /** The server that the app was loaded from, if any. */
   origin?: string;
+  showTitle?(title: string): void;
   /** Returns the function that detaches the client again. */
   attach?(client: Client): () => void;
 }

@@ -3,6 +3,10 @@ import type { Host } from './Host';
 export const host: Host = {
   origin: window.location.origin,
 
+  showTitle(title) {
+    document.title = `${title} · Dispensary Inventory`;
+  },
+
   attach(client) {
     const tabs = new BroadcastChannel('dispensary-inventory');
     tabs.onmessage = ({ data }) => client.hearOtherTab(data);

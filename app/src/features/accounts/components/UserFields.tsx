@@ -15,6 +15,7 @@ import {
   TextField,
 } from '@/components';
 import { useLocations } from '@/data';
+import { optionsByName } from '@/format';
 
 const roles = roleSchema.options.map(role => ({
   value: role,
@@ -31,9 +32,7 @@ const duties: Record<Role, string> = {
 
 export function UserFields() {
   const { values, initialValues } = useFormikContext<User>();
-  const locations = useLocations()
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const locations = optionsByName(useLocations());
   return (
     <>
       <Group>

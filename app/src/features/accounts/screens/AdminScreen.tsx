@@ -1,10 +1,13 @@
+import { api } from '@dispensary/domain';
+
 import { Group, Row, Screen } from '@/components';
-import { useLocation, useOrganization } from '@/data';
+import { useLocation, useOrganization, useReadAhead } from '@/data';
 import { navigate } from '@/navigation';
 
 export function AdminScreen() {
   const organization = useOrganization();
   const location = useLocation();
+  useReadAhead(api.listProducts);
   return (
     <Screen title="Admin">
       <Group caption={organization.name}>

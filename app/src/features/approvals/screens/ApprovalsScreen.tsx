@@ -48,7 +48,7 @@ export function ApprovalsScreen(params: NonNullable<RouteParams['Approvals']>) {
   const selection = useSelection();
   const titleOf = useSourceTitle();
   const isDesk = useIsDesk();
-  const [openRow, setOpenRow] = useOpenRow(rows);
+  const [openRow, setOpenRow] = useOpenRow(isDesk ? rows : []);
   const causes = useApiQuery(
     api.listLikelyCauses,
     { query: { locationId: useLocation().id } },
@@ -56,7 +56,7 @@ export function ApprovalsScreen(params: NonNullable<RouteParams['Approvals']>) {
   );
 
   function press(row: Discrepancy) {
-    setOpenRow(row);
+    if (isDesk) setOpenRow(row);
     if (selection.isOn) selection.toggle([row]);
     else if (!isDesk) navigate('Discrepancy', { discrepancyId: row.id });
   }
@@ -157,6 +157,7 @@ export function ApprovalsScreen(params: NonNullable<RouteParams['Approvals']>) {
                   ? [selectAll(group.data, 'these')]
                   : [],
             }))}
+            screenful={3}
             keyOf={row => row.id}
             renderRow={row => (
               <DiscrepancyRow

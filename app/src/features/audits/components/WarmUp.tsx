@@ -1,7 +1,10 @@
 import { useEffect } from 'react';
 
 import { useCopyState, useTables } from '@/data';
-import { sortedStockOf } from '@/features/stock/hooks/useSortedStock';
+import {
+  onShelvesOf,
+  sortedStockOf,
+} from '@/features/stock/hooks/useSortedStock';
 
 import { stockIndexOf } from '../hooks/useStockIndex';
 import { tallyOf } from '../liveTally';
@@ -27,7 +30,7 @@ export function WarmUp() {
           () =>
             tallyOf(id, tables),
       ),
-      () => sortedStockOf(packages),
+      () => onShelvesOf(sortedStockOf(packages)),
       () => stockIndexOf(packages).withTag(''),
     ].map((step, index) => setTimeout(step, (index + 1) * PAUSE_MS));
     return () => timers.forEach(clearTimeout);

@@ -3,14 +3,16 @@ import { useSyncExternalStore } from 'react';
 import { type Package, StockIndex } from '@dispensary/domain';
 
 import { type Table, useTable } from '@/data';
+import { sortedStockOf } from '@/features/stock/hooks/useSortedStock';
 
 const indexes = new WeakMap<Table<Package>, StockIndex>();
 
-/** One index for all screens, brought up to date when it is read. */
+/** One index for all screens, in the order of product names, brought up to date when it is read. */
 export function stockIndexOf(packages: Table<Package>) {
   const held = indexes.get(packages);
-  if (held?.packages === packages.all()) return held;
-  const index = new StockIndex(packages.all(), held);
+  const sorted = sortedStockOf(packages);
+  if (held?.packages === sorted) return held;
+  const index = new StockIndex(sorted, held);
   indexes.set(packages, index);
   return index;
 }

@@ -4,7 +4,6 @@ import { type AuditLine, countOf, mayAbandon } from '@dispensary/domain';
 
 import { Button, Group, Row, Screen } from '@/components';
 import { useUser } from '@/data';
-import { useSortedStock } from '@/features/stock/hooks/useSortedStock';
 import { useSelection } from '@/hooks/useSelection';
 import { navigate } from '@/navigation';
 
@@ -38,15 +37,10 @@ export function Review({ count }: { count: AuditCount }) {
   const submission = useSubmit(review);
   const selection = useSelection();
   const search = useLineSearch(tally.lines.length);
-  const sortedStock = useSortedStock();
-  const allGroups = useMemo(
-    () => groupLines(tally, sortedStock),
-    [tally, sortedStock],
-  );
+  const allGroups = useMemo(() => groupLines(tally), [tally]);
   const groups = useMemo(
-    () =>
-      search.text ? groupLines(tally, sortedStock, search.text) : allGroups,
-    [tally, sortedStock, search.text, allGroups],
+    () => (search.text ? groupLines(tally, search.text) : allGroups),
+    [tally, search.text, allGroups],
   );
 
   const [openId, setOpenId] = useState('');
@@ -180,6 +174,7 @@ export function Review({ count }: { count: AuditCount }) {
           !search.text && <ReviewSummary tally={tally} groups={allGroups} />
         }
         sections={sections}
+        screenful={4}
         empty={
           search.empty ?? {
             icon: 'package',

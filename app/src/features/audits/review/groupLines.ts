@@ -2,7 +2,6 @@ import {
   type AuditLine,
   isOutstanding,
   isQuestioned,
-  type Package,
   searchPackages,
   type Tally,
 } from '@dispensary/domain';
@@ -22,12 +21,25 @@ export type LineGroups = Record<
   AuditLine[]
 >;
 
+function findLines(tally: Tally, search: string) {
+  if (!search) return tally.lines;
+  const others = tally.lines
+    .filter(line => !line.packageId || !tally.packageOf(line))
+    .map(line => ({
+      line,
+      productName: tally.packageOf(line)?.productName ?? '',
+      tag: line.scannedCode,
+    }));
+  return [
+    ...searchPackages(tally.stock.packages, search).flatMap(
+      ({ id }) => tally.line(id) ?? [],
+    ),
+    ...searchPackages(others, search).map(({ line }) => line),
+  ];
+}
+
 /** Review's groups, each in the order of product names. A misplaced or outdated line is also in one of the others. */
-export function groupLines(
-  tally: Tally,
-  sortedStock: readonly Package[],
-  search = '',
-) {
+export function groupLines(tally: Tally, search = '') {
   const groups: LineGroups = {
     questions: [],
     differences: [],
@@ -39,28 +51,12 @@ export function groupLines(
     skipped: [],
     matching: [],
   };
-  function file(line: AuditLine) {
+  for (const line of findLines(tally, search)) {
     const group = groupOf(line);
     if (group) groups[group].push(line);
     if (line.foundInRoomId || line.state === 'away')
       groups.misplaced.push(line);
     if (line.outdated) groups.outdated.push(line);
   }
-
-  for (const { id } of searchPackages(sortedStock, search)) {
-    const line = tally.line(id);
-    if (line) file(line);
-  }
-  const others = tally.lines
-    .filter(
-      line =>
-        !line.packageId || (line.state === 'away' && !tally.packageOf(line)),
-    )
-    .map(line => ({
-      line,
-      productName: tally.packageOf(line)?.productName ?? '',
-      tag: line.scannedCode,
-    }));
-  for (const { line } of searchPackages(others, search)) file(line);
   return groups;
 }

@@ -11,6 +11,7 @@ import {
 
 import { FormModal, Group, PickerField, Row, SwitchField } from '@/components';
 import { useRecords } from '@/data';
+import { useRoomOptions } from '@/features/stock/hooks/useRoomOptions';
 import { replace } from '@/navigation';
 
 import { AuditRow } from '../components/AuditRow';
@@ -45,10 +46,7 @@ function ScopeFields() {
   const { values, setFieldValue } = useFormikContext<Values>();
   const [isChoosing, setIsChoosing] = useState(false);
   const packages = useRecords('packages');
-  const rooms = useRecords('rooms')
-    .filter(room => room.active)
-    .map(room => ({ value: room.id, label: room.name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const rooms = useRoomOptions();
   const categories = useMemo(
     () =>
       unique(

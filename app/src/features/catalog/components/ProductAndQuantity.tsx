@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useField } from 'formik';
 
-import type { Product } from '@dispensary/domain';
+import { compareNames, type Product } from '@dispensary/domain';
 
 import { ChoiceField, Group, QuantityField, Row } from '@/components';
 
@@ -19,7 +19,7 @@ export function ProductAndQuantity() {
   const options = useMemo(() => {
     const others = (listed ?? [])
       .filter(({ id }) => id !== added?.id)
-      .sort((a, b) => a.name.localeCompare(b.name));
+      .sort((a, b) => compareNames(a.name, b.name));
     return (added ? [added, ...others] : others).map(
       ({ id, name, sku, category, unitOfMeasure }) => ({
         value: id,

@@ -14,9 +14,9 @@ import {
   useApiQuery,
   useCopyState,
   useLocation,
-  useRecords,
   useUser,
 } from '@/data';
+import { useRoomOptions } from '@/features/stock/hooks/useRoomOptions';
 import { goBack, navigate, type RouteParams } from '@/navigation';
 
 import { CostField } from '../components/CostField';
@@ -27,12 +27,6 @@ const newPackageSchema = api.createPackage.body.transform(item => ({
   ...item,
   alsoInRoomIds: item.alsoInRoomIds?.filter(id => id !== item.roomId),
 }));
-
-const useRoomOptions = () =>
-  useRecords('rooms')
-    .filter(room => room.active)
-    .map(room => ({ value: room.id, label: room.name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
 
 function OtherRooms({ roomId }: { roomId: string | null }) {
   const others = useRoomOptions().filter(({ value }) => value !== roomId);

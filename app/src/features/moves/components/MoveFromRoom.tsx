@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { countOf, type Package, roomMoveProblem } from '@dispensary/domain';
 
@@ -24,8 +24,16 @@ export function MoveFromRoom({ source, destinations, onChangeSource }: Props) {
   const movePackages = useMovePackages();
   const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set());
   const [isPicking, setPicking] = useState(false);
-  const chosen = source.packages.filter(item => chosenIds.has(item.id));
-  const others = source.packages.filter(item => !chosenIds.has(item.id));
+  const [chosen, others] = useMemo(
+    () =>
+      chosenIds.size === 0
+        ? [[], source.packages]
+        : [
+            source.packages.filter(item => chosenIds.has(item.id)),
+            source.packages.filter(item => !chosenIds.has(item.id)),
+          ],
+    [source.packages, chosenIds],
+  );
   const markSaved = useGuardScans(chosen.length > 0);
 
   const choose = (items: Package[]) =>
@@ -86,6 +94,7 @@ export function MoveFromRoom({ source, destinations, onChangeSource }: Props) {
               data: others,
             },
           ]}
+          screenful={7}
           keyOf={item => item.id}
           renderRow={item => (
             <Row

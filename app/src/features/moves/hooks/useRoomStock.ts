@@ -1,30 +1,40 @@
-import { useMemo } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { groupBy, roomsHolding } from '@dispensary/domain';
+import {
+  groupBy,
+  type Package,
+  type Room,
+  sortByName,
+} from '@dispensary/domain';
 
 import { useRecords } from '@/data';
-import { useSortedStock } from '@/features/stock/hooks/useSortedStock';
+import {
+  onShelvesOf,
+  useSortedStock,
+} from '@/features/stock/hooks/useSortedStock';
 
-/** The rooms by name, each with the packages on its shelves. */
-export function useRoomStock() {
-  const rooms = useRecords('rooms');
-  const stock = useSortedStock();
-  return useMemo(() => {
-    const onShelves = stock.filter(item => item.status === 'active');
+const roomStockOf = weakMapMemoize(
+  (rooms: readonly Room[], onShelves: Package[]) => {
     const byRoom = groupBy(onShelves, item => item.roomId);
-    const spread = onShelves.filter(item => roomsHolding(item).length > 1);
+    const spread = onShelves.filter(item => item.alsoInRoomIds.length > 0);
     return (
-      rooms
+      sortByName(rooms, room => room.name)
         .map(room => ({
           ...room,
           packages: byRoom.get(room.id) ?? [],
-          alsoKept: spread.filter(item => item.alsoInRoomIds.includes(room.id)),
+          alsoKept: spread.filter(
+            item =>
+              item.roomId !== room.id && item.alsoInRoomIds.includes(room.id),
+          ),
         }))
         // A return can revive a package in a room that has since been deactivated.
         .filter(room => room.active || room.packages.length > 0)
-        .sort((a, b) => a.name.localeCompare(b.name))
     );
-  }, [rooms, stock]);
-}
+  },
+);
+
+/** The rooms by name, each with the packages on its shelves. */
+export const useRoomStock = () =>
+  roomStockOf(useRecords('rooms'), onShelvesOf(useSortedStock()));
 
 export type RoomStock = ReturnType<typeof useRoomStock>[number];

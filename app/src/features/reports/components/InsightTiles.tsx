@@ -1,4 +1,5 @@
 import {
+  api,
   countOf,
   formatCost,
   formatProgress,
@@ -8,6 +9,7 @@ import {
 } from '@dispensary/domain';
 
 import { Tile, TileGrid } from '@/components';
+import { useLocation, useReadAhead } from '@/data';
 import { useCycleCount } from '@/features/audits/hooks/useCycleCount';
 import { navigate } from '@/navigation';
 
@@ -19,6 +21,9 @@ export function InsightTiles({
   const { ranked, overdue } = useCycleCount();
   const total = ranked.length;
   const covered = total - overdue.length;
+  useReadAhead(api.listLosses, {
+    query: { locationId: useLocation().id, from, to },
+  });
   const openLosses = () => navigate('Losses', { from, to });
   return (
     <TileGrid>

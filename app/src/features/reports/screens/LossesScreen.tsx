@@ -42,6 +42,7 @@ export function LossesScreen({ from, to, by, group }: RouteParams['Losses']) {
             )
           }
           sections={[{ key: 'losses', data: losses }]}
+          screenful={7}
           keyOf={loss => loss.discrepancyId}
           renderRow={({ discrepancyId, groups, ...loss }) => (
             <Row

@@ -11,7 +11,6 @@ import {
 import { toast } from '@/components';
 import { useUser } from '@/data';
 import type { AuditCount } from '@/features/audits/hooks';
-import { useSortedStock } from '@/features/stock/hooks/useSortedStock';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { navigate } from '@/navigation';
 
@@ -34,7 +33,6 @@ export const AuditCounter = memo(function AuditCounter({
 }: Props) {
   const { tally, current, record } = count;
   const userId = useUser().id;
-  const sortedStock = useSortedStock();
   const blind = hidesExpected(tally.audit, tally.counters, userId);
   const scanning = useAuditScanning(count, blind);
   const {
@@ -93,7 +91,7 @@ export const AuditCounter = memo(function AuditCounter({
       isRedundant={(code, frame) =>
         isCoveredByRetailId(code, frame, tally.stock)
       }
-      candidates={sortedStock}
+      candidates={tally.stock.packages}
       action={{ label: 'Finish', onPress: finish, disabled: Boolean(question) }}
       undo={{
         label: 'Undo',

@@ -11,7 +11,6 @@ import {
   Segmented,
 } from '@/components';
 import { useUser } from '@/data';
-import { useSortedStock } from '@/features/stock/hooks/useSortedStock';
 import { space } from '@/theme';
 
 import { LineField } from '../components/LineField';
@@ -55,7 +54,6 @@ export function LineList({
 }: Props) {
   const user = useUser();
   const { listener } = useScannerInputs();
-  const sortedStock = useSortedStock();
   const [filter, setFilter] = useState<LineFilter>('all');
   const [query, setQuery] = useState<string>();
   // Each entry returns the list to its top, and so to its first lines.
@@ -64,13 +62,13 @@ export function LineList({
     scrolled && scrolled.since === lastEntryId ? Infinity : FIRST_LINES;
   const lines = useMemo(
     () =>
-      listLines(tally, sortedStock, {
+      listLines(tally, {
         filter: query ? 'all' : filter,
         query: query ?? '',
         blind,
         limit,
       }),
-    [tally, sortedStock, filter, query, blind, limit],
+    [tally, filter, query, blind, limit],
   );
 
   const list = useRef<GroupedListHandle>(null);
@@ -125,6 +123,7 @@ export function LineList({
         onEndReached={() =>
           lines.length === limit && setScrolled({ since: lastEntryId })
         }
+        screenful={7}
         keyOf={line => line.id}
         renderRow={line => (
           <LineRow

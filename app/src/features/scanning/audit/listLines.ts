@@ -2,7 +2,6 @@ import {
   type AuditLine,
   isCounted,
   isOutstanding,
-  type Package,
   searchPackages,
   type Tally,
 } from '@dispensary/domain';
@@ -41,26 +40,30 @@ function latestFirst(
 }
 
 /** Drops older lines as it goes, so that a scan need not sort thousands. */
-function latest(lines: AuditLine[], limit: number) {
+function latest(
+  lines: AuditLine[],
+  limit: number,
+  isWanted: (line: AuditLine) => boolean,
+) {
   let kept: AuditLine[] = [];
-  let oldest: AuditLine | undefined;
+  let oldest = '';
   for (const line of lines) {
-    if (oldest && latestFirst(line, oldest) >= 0) continue;
+    if (!line.lastEntryAt || line.lastEntryAt <= oldest || !isWanted(line))
+      continue;
     if (kept.push(line) < 2 * limit) continue;
     kept = kept.sort(latestFirst).slice(0, limit);
-    oldest = kept.at(-1);
+    oldest = kept.at(-1)?.lastEntryAt ?? '';
   }
   return kept.sort(latestFirst).slice(0, limit);
 }
 
-/** Lines that someone touched, latest first, then the rest in the order of `sortedStock`. */
+/** Lines that someone touched, latest first, then the rest by name. */
 export function listLines(
   tally: Tally,
-  sortedStock: readonly Package[],
   { filter, query, blind, limit }: LineView,
 ) {
   const code = query.trim().toUpperCase();
-  const found = searchPackages(sortedStock, query);
+  const found = searchPackages(tally.stock.packages, query);
   const foundIds = code
     ? new Set(found.flatMap(pkg => [pkg.id, pkg.productId]))
     : undefined;
@@ -71,10 +74,9 @@ export function listLines(
     (line.unmatched && line.scannedCode.toUpperCase().includes(code));
 
   const lines = latest(
-    tally.lines.filter(
-      line => line.lastEntryAt && passes(line) && isFound(line),
-    ),
+    tally.lines,
     limit,
+    line => passes(line) && isFound(line),
   );
   for (const pkg of found) {
     if (lines.length >= limit) break;

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createCameraGate } from '@dispensary/domain';
 
 import { Icon, Touchable } from '@/components';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { BarcodeCamera } from '@/modules/camera';
 import { ground, radius, size, space, useColors, useIsDesk } from '@/theme';
 
@@ -14,7 +15,6 @@ import { VIEWFINDER } from './viewfinderColors';
 
 interface Props {
   scanner: Scanner;
-
   collapsed: boolean;
 }
 
@@ -27,6 +27,8 @@ export function Viewfinder({ scanner, collapsed }: Props) {
   const [gate] = useState(() => createCameraGate(inputs.listener.isKnown));
   const [torch, setTorch] = useState(false);
   const [attempt, setAttempt] = useState(0);
+  // The camera takes a while to start anyway, and must not hold up the screen.
+  const isPainted = useAfterPaint(true, false);
 
   function onFrame(codes: string[]) {
     // A neighbouring label must not interrupt typing.
@@ -49,13 +51,15 @@ export function Viewfinder({ scanner, collapsed }: Props) {
         collapsed && styles.collapsed,
       ]}
     >
-      <BarcodeCamera
-        key={attempt}
-        active={scanner.listening && !paused}
-        torch={torch}
-        onFrame={onFrame}
-        onStateChange={scanner.setCamera}
-      />
+      {isPainted && (
+        <BarcodeCamera
+          key={attempt}
+          active={scanner.listening && !paused}
+          torch={torch}
+          onFrame={onFrame}
+          onStateChange={scanner.setCamera}
+        />
+      )}
       {notice && !collapsed && (
         <CameraNotice
           reason={notice}

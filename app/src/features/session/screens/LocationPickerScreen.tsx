@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { hasAccess } from '@dispensary/domain';
+import { compareNames, hasAccess } from '@dispensary/domain';
 
 import { Group, matchesSearch, Row, Screen } from '@/components';
 import {
@@ -33,7 +33,7 @@ export function LocationPickerScreen() {
     .filter(({ name, licenseNumber }) =>
       matchesSearch(search, name, licenseNumber),
     )
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => compareNames(a.name, b.name));
 
   const noLocations = hasAccess(user, 'admin')
     ? {

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { type Package, sortPackages } from '@dispensary/domain';
 
 import { readerOf, type Table, useDerived } from '@/data';
@@ -25,3 +27,7 @@ export const useSortedStock = () =>
 
 export const sortedStockOf = (packages: Table<Package>) =>
   readerOf(packages, sortPackages<Package>, keepSorted)();
+
+export const onShelvesOf = weakMapMemoize((stock: readonly Package[]) =>
+  stock.filter(pkg => pkg.status === 'active'),
+);

@@ -14,7 +14,7 @@ import {
   type GroupedListHandle,
   Screen,
 } from '@/components';
-import { useCopyState, useRecord, useRecords, useUser } from '@/data';
+import { useCopyState, useRecord, useUser } from '@/data';
 import { QueryState } from '@/features/sync';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { navigate } from '@/navigation';
@@ -24,7 +24,8 @@ import { PackageDetail } from '../components/PackageDetail';
 import { PackageRow } from '../components/PackageRow';
 import { useBookQuantity } from '../hooks/useBookQuantity';
 import { useRoomName } from '../hooks/useRoomName';
-import { useSortedStock } from '../hooks/useSortedStock';
+import { useRoomOptions } from '../hooks/useRoomOptions';
+import { onShelvesOf, useSortedStock } from '../hooks/useSortedStock';
 
 const ALL_ROOMS = '';
 const IMPORT = {
@@ -40,20 +41,16 @@ export function StockScreen() {
   const stock = useSortedStock();
   const roomName = useRoomName();
   const quantityOf = useBookQuantity();
-  const rooms = useRecords('rooms')
-    .filter(room => room.active)
-    .map(room => ({ value: room.id, label: room.name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const rooms = useRoomOptions();
 
   const [roomId, setRoomId] = useState(ALL_ROOMS);
   const [search, setSearch] = useState('');
   const query = useAfterPaint(search.trim());
   const sections = useMemo(() => {
     const found = searchPackages(stock, query);
-    const onShelves = packagesInScope(
-      { roomId, category: null, packageIds: null },
-      found,
-    );
+    const onShelves = roomId
+      ? packagesInScope({ roomId, category: null, packageIds: null }, found)
+      : onShelvesOf(found);
     const gone = query ? found.filter(pkg => pkg.status !== 'active') : [];
     return [
       {

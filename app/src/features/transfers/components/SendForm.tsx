@@ -18,6 +18,7 @@ import {
   useRecord,
 } from '@/data';
 import { QueryState } from '@/features/sync';
+import { optionsByName } from '@/format';
 
 import type { PackedLine } from './PackedItem';
 import { PaperworkFields, paperworkSchema } from './PaperworkFields';
@@ -42,10 +43,9 @@ export function SendForm({ transferId: id, lines, onClose, onSaved }: Props) {
   const create = useApiMutation(api.createTransfer);
   const update = useApiMutation(api.updateTransfer);
   const send = useApiMutation(api.sendTransfer);
-  const options = (destinations.data ?? [])
-    .filter(location => location.id !== fromLocationId)
-    .map(location => ({ value: location.id, label: location.name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const options = optionsByName(
+    destinations.data?.filter(({ id }) => id !== fromLocationId) ?? [],
+  );
 
   async function submit({ draft, ...fields }: z.infer<typeof schema>) {
     if (!saved) {
