@@ -1,7 +1,10 @@
-import { buffer } from 'node:stream/consumers';
-import { deserialize } from 'node:v8';
+import { type ReadJob, type ReadOutcome, runReadJob } from './readJob';
 
-import { runReadJob } from './readJob';
+export type ReaderReply = ReadOutcome | { failure: unknown };
 
-const outcome = await runReadJob(deserialize(await buffer(process.stdin)));
-process.stdout.write(JSON.stringify(outcome));
+process.on('message', async (job: ReadJob) => {
+  const reply: ReaderReply = await runReadJob(job).catch(failure => ({
+    failure,
+  }));
+  process.send?.(reply);
+});

@@ -4,6 +4,7 @@ import { route, routeWithoutTransaction } from '../http/route';
 import { applyImport } from './applyImport';
 import { getImport, listImports } from './importRecords';
 import { reviseImport, uploadImport } from './previewImport';
+import { expectFile } from './readers';
 
 export const importsRoutes = [
   routeWithoutTransaction(
@@ -17,7 +18,11 @@ export const importsRoutes = [
   route(api.applyImport, (work, { params, body }) =>
     applyImport(work, params.id, body),
   ),
-  route(api.listImports, (work, { query }) => listImports(work, query)),
+  route(api.listImports, (work, { query }) => {
+    // The Import screen asks for this while the user picks a file.
+    expectFile();
+    return listImports(work, query);
+  }),
   route(api.getImport, (work, { params }) => getImport(work, params.id)),
   routeWithoutTransaction(api.getFileTemplate, async ({ query: { kind } }) => {
     const { TEMPLATES } = await import('@dispensary/stock-files');
