@@ -138,51 +138,61 @@ export async function openPackages(
   work: Work,
   locationId: string,
   newPackages: readonly NewPackage[],
-  cause: Partial<
-    Pick<Posting, 'kind' | 'causeId' | 'note' | 'occurredAt'>
-  > = {},
+  {
+    kind = 'opening',
+    causeId,
+    note,
+    occurredAt,
+  }: Partial<Pick<Posting, 'kind' | 'causeId' | 'note' | 'occurredAt'>> = {},
 ) {
   if (newPackages.length === 0) return [];
   const version = await work.lock(locationId);
   const nothing = { locationId, quantity: 0, roomId: null, version };
 
-  await insertMany(
-    work.tx,
-    packages,
-    newPackages.map(item => ({
-      unitCost: null,
-      regulatorUnit: null,
-      tare: null,
-      lastCountedAt: null,
-      parentId: null,
-      checkpointAt: null,
-      ...item,
-      sourceTags: item.sourceTags ?? [],
-      alsoInRoomIds: item.alsoInRoomIds ?? [],
-      provisionalTag: item.provisionalTag ?? false,
+  const rows = newPackages.map(
+    (item): Required<Omit<typeof packages.$inferInsert, 'orgId'>> => ({
+      id: item.id,
       locationId,
+      roomId: item.roomId,
+      productId: item.productId,
+      tag: item.tag,
+      quantity: item.quantity,
       status: packageStatusOf(item.roomId, item.quantity),
       updatedAt: work.now,
       version,
-    })),
+      unitCost: item.unitCost ?? null,
+      regulatorUnit: item.regulatorUnit ?? null,
+      sourceTags: item.sourceTags ?? [],
+      alsoInRoomIds: item.alsoInRoomIds ?? [],
+      tare: item.tare ?? null,
+      lastCountedAt: item.lastCountedAt ?? null,
+      parentId: item.parentId ?? null,
+      provisionalTag: item.provisionalTag ?? false,
+      checkpointAt: item.checkpointAt ?? null,
+    }),
   );
-  await insertMany(
-    work.tx,
-    ledgerEntries,
-    newPackages.map(({ id, quantity, roomId }) =>
-      entryFor(work, nothing, {
-        kind: 'opening',
-        ...cause,
-        packageId: id,
-        change: quantity,
-        roomId,
-      }),
+  const [, opened] = await together(
+    insertMany(work.tx, packages, rows),
+    readPackagesById(
+      work,
+      locationId,
+      rows.map(row => row.id),
     ),
-  );
-  const opened = await readPackagesById(
-    work,
-    locationId,
-    newPackages.map(item => item.id),
+    insertMany(
+      work.tx,
+      ledgerEntries,
+      rows.map(({ id, quantity, roomId }) =>
+        entryFor(work, nothing, {
+          packageId: id,
+          change: quantity,
+          roomId,
+          kind,
+          causeId,
+          note,
+          occurredAt,
+        }),
+      ),
+    ),
   );
   work.publish(locationId, { packages: opened });
   return opened;
