@@ -293,8 +293,10 @@ test('only a location’s staff join its channel and hear of its changes', async
     socket.on('room.moved', () => heard.push(who));
     outcomes[who] = await new Promise(resolve => {
       socket.on('connect_error', error => resolve(error.data.code));
-      socket.emit('join', store.locationId, ({ code = 'joined' }) =>
-        resolve(code),
+      socket.emit(
+        'join',
+        store.locationId.toUpperCase(),
+        ({ code = 'joined' }) => resolve(code),
       );
     });
   }

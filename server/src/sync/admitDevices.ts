@@ -1,4 +1,4 @@
-import type { JoinResult } from '@dispensary/domain';
+import { idSchema, type JoinResult } from '@dispensary/domain';
 
 import { requireAccess, requireLocation } from '../auth/actor';
 import { authenticate } from '../auth/sessions';
@@ -48,7 +48,8 @@ export function admitDevices(services: Services) {
     socket.on('disconnect', () => clearTimeout(expiry));
 
     let following: string | undefined;
-    async function join(locationId: string): Promise<JoinResult> {
+    async function join(requested: unknown): Promise<JoinResult> {
+      const locationId = idSchema.catch('').parse(requested);
       requireLocation(
         await authenticate(services, socket.handshake.auth.token),
         locationId,

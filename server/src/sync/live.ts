@@ -5,10 +5,10 @@ import {
   CHANGE_KINDS,
   type Changes,
   type ClientEvents,
-  type LocationAdvanced,
 } from '@dispensary/domain';
 
 import type { Actor } from '../auth/actor';
+import { type Announcement, inVersionOrder } from './inVersionOrder';
 
 /** Past this many records, devices fetch a change in one request. */
 const MAX_EVENTS = 200;
@@ -19,12 +19,6 @@ export const channels = {
   user: (id: string) => `user:${id}`,
   session: (id: string) => `session:${id}`,
 };
-
-/** One transaction's events. They are left out if there are too many. */
-interface Announcement {
-  advance: LocationAdvanced;
-  events: [name: string, record: object][];
-}
 
 function announcementOf(
   locationId: string,
@@ -59,12 +53,12 @@ export function createLive({ isShared }: { isShared: boolean }) {
     maxHttpBufferSize: 10_000,
   });
 
-  function tellOwnDevices({ advance, events }: Announcement) {
+  const tellOwnDevices = inVersionOrder(({ advance, events }) => {
     const channel = io.local.to(channels.location(advance.locationId));
     for (const [name, record] of events)
       channel.emit(name, record, advance.version);
     channel.emit('location.advanced', advance);
-  }
+  });
   io.on('announce', tellOwnDevices);
 
   function disconnect(channel: string) {

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type { Logger } from 'pino';
@@ -13,22 +15,34 @@ export async function shareEvents(
 ) {
   const onError = (err: Error) =>
     log.warn({ err }, 'Live events were interrupted');
-  // One connection sends, so events keep their order.
   const sender = postgresPool(databaseUrl, onError, 1);
   const listener = postgresPool(databaseUrl, onError, 1);
   let listening: Promise<pg.PoolClient> | undefined;
+  let isListening = false;
+  let latestQuery: Promise<unknown> | undefined;
+
+  // During a break we would miss changes, and losses of access. Devices come back and catch up.
+  function dropDevicesIfDeaf() {
+    if (isListening) return;
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
+  io.on('connection', dropDevicesIfDeaf);
 
   async function listen() {
     const client = await listener.connect();
-    // The adapter asks for a new connection without giving back the broken one.
-    client.once('end', () => client.release(true));
-    // Devices that reconnect fetch whatever they missed during the break.
-    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+    isListening = true;
+    client.once('end', () => {
+      isListening = false;
+      dropDevicesIfDeaf();
+      // The adapter asks for a new connection without giving back the broken one.
+      client.release(true);
+    });
     return client;
   }
 
   const connections = {
-    query: sender.query.bind(sender),
+    query: (text: string, values?: unknown[]) =>
+      (latestQuery = sender.query(text, values)),
     connect: () => (listening = listen()),
   };
   io.adapter(createAdapter(connections as pg.Pool, { errorHandler: onError }));
@@ -37,9 +51,15 @@ export async function shareEvents(
   return {
     /** Call once socket.io is closed. */
     async close() {
-      // This waits its turn behind the events not yet sent.
-      await sender.query('select').catch(() => {});
-      await Promise.all([sender.end(), listener.end()]);
+      await listener.end();
+      // The last write may not be announced yet, and a long announcement takes two queries.
+      let awaited;
+      do {
+        awaited = latestQuery;
+        await awaited?.catch(() => {});
+        await setImmediate();
+      } while (awaited !== latestQuery);
+      await sender.end();
     },
   };
 }
