@@ -12,6 +12,8 @@ import { startPostgres } from '../../scripts/postgres.js';
 import { runCommand } from '../../scripts/serverProcess.js';
 import { scratchFolder, serve, setUpStore } from './realServer';
 
+const WEBSOCKET_CLOSE = 0x88;
+
 async function expectNothingLost(tills, api, env) {
   for (const till of tills) await till.expectEverySaleOnce(api);
   expect(await runCommand(['verify'], { env })).toMatchObject({ code: 0 });
@@ -136,7 +138,7 @@ test('a second process on one data folder is refused', async () => {
   await expectNothingLost(tills, admin, env);
 });
 
-test('stopping lets a request under way finish', async () => {
+test('stopping lets a request under way finish, and waits for no silent device', async () => {
   const server = await serve({ DATA_DIR: scratchFolder() });
   const { token, locationId } = await setUpStore(server);
   const call = request(`${server.url}/api/rooms`, {
@@ -144,6 +146,18 @@ test('stopping lets a request under way finish', async () => {
     headers: { authorization: `Bearer ${token}`, expect: '100-continue' },
   });
   await once(call, 'continue');
+  const [, silent] = await once(
+    request(`${server.url}/socket.io/?EIO=4&transport=websocket`, {
+      headers: {
+        connection: 'Upgrade',
+        upgrade: 'websocket',
+        'sec-websocket-version': 13,
+        'sec-websocket-key': Buffer.alloc(16).toString('base64'),
+      },
+    }).end(),
+    'upgrade',
+  );
+  const frames = silent.toArray();
 
   const stopped = server.stop();
   await expect.poll(server.output).toContain('Stopping');
@@ -153,4 +167,6 @@ test('stopping lets a request under way finish', async () => {
   );
   expect(response.resume().statusCode).toBe(200);
   expect(await stopped).toMatchObject({ code: 0 });
+  // A closing handshake would have waited for its answer.
+  expect(Buffer.concat(await frames)).not.toContain(WEBSOCKET_CLOSE);
 });

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import { createServer as createTlsServer } from 'node:https';
-import { type AddressInfo, isIPv6 } from 'node:net';
+import { type AddressInfo, isIPv6, type Socket } from 'node:net';
 
 import type { Config } from '../config';
 
@@ -26,6 +26,11 @@ export function createListener(
   const http = tls
     ? createTlsServer({ ...tls, keepAliveTimeout }, answer)
     : createServer({ keepAliveTimeout }, answer);
+  // Node's own closeAllConnections leaves WebSockets, and a silent one takes 30 seconds to close.
+  const connections = new Set<Socket>();
+  http.on('connection', (socket: Socket) => {
+    connections.add(socket.on('close', () => connections.delete(socket)));
+  });
 
   return {
     http,
@@ -43,7 +48,7 @@ export function createListener(
           signal: AbortSignal.timeout(DRAIN_MS),
         }).catch(() => {});
       }
-      http.closeAllConnections();
+      for (const socket of connections) socket.destroy();
     },
   };
 }

@@ -26,9 +26,13 @@ test('one reader takes file after file, and another starts if it dies', async ()
   expectFile();
   expectFile();
   expect([await rowsRead(2), await rowsRead(3)]).toEqual([2, 3]);
+
+  const duringCtrlC = readInOwnProcess(await jobOf(200));
+  latestReader().kill('SIGINT');
+  expect((await duringCtrlC).file.rows).toHaveLength(200);
   expect(fork).toHaveBeenCalledTimes(1);
 
-  latestReader().kill();
+  latestReader().kill('SIGKILL');
   await once(latestReader(), 'disconnect');
   expect(await rowsRead(4)).toBe(4);
 

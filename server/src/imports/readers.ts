@@ -23,6 +23,8 @@ const TOO_DEMANDING: ReadOutcome = {
 
 let waiting: { reader: ChildProcess; dismissal: NodeJS.Timeout } | undefined;
 
+const end = (reader: ChildProcess) => reader.kill('SIGKILL');
+
 function takeReader() {
   const { reader, dismissal } = waiting ?? {};
   waiting = undefined;
@@ -44,13 +46,13 @@ function takeReader() {
 
 /** Has a reader waiting for a few minutes, as starting one is a third of the time that a workbook takes. */
 export function expectFile(reader = takeReader()) {
-  const dismissal = setTimeout(() => takeReader().kill(), READER_IDLE_MS);
+  const dismissal = setTimeout(() => end(takeReader()), READER_IDLE_MS);
   waiting = { reader, dismissal: dismissal.unref() };
 }
 
 export async function readInOwnProcess(job: ReadJob): Promise<ReadOutcome> {
   const reader = takeReader();
-  const deadline = setTimeout(() => reader.kill(), READER_TIME_MS);
+  const deadline = setTimeout(() => end(reader), READER_TIME_MS);
   const listening = new AbortController();
   const { signal } = listening;
   // A send fails only if the reader has ended, which is heard below.
@@ -66,10 +68,15 @@ export async function readInOwnProcess(job: ReadJob): Promise<ReadOutcome> {
   // After a large file, it would hold on to a lot of memory.
   if (reply && !waiting && job.bytes.length <= SMALL_FILE_BYTES)
     expectFile(reader);
-  else reader.kill();
+  else end(reader);
 
-  if (!reply && reader.signalCode) return TOO_DEMANDING;
-  if (!reply) throw new Error(`The file reader ended with ${reader.exitCode}`);
+  if (!reply) {
+    const ending = reader.signalCode ?? reader.exitCode;
+    // Running out of time or of memory.
+    if (ending === 'SIGKILL' || ending === 'SIGABRT' || ending === 'SIGTRAP')
+      return TOO_DEMANDING;
+    throw new Error(`The file reader ended with ${ending}`);
+  }
   if ('failure' in reply) throw reply.failure;
   return reply;
 }
