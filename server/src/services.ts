@@ -1,7 +1,11 @@
 import type { Logger } from 'pino';
 
 import type { Config } from './config';
-import { type Database, openDatabase } from './db/connect';
+import {
+  type BeforeMigrating,
+  type Database,
+  openDatabase,
+} from './db/connect';
 import { createLog } from './log';
 import { createPushWorker, type PushWorker } from './regulator/worker';
 import { createLive, type Live } from './sync/live';
@@ -16,9 +20,12 @@ export interface Services {
   pushWorker: PushWorker;
 }
 
-export async function openServices(config: Config) {
+export async function openServices(
+  config: Config,
+  beforeMigrating?: BeforeMigrating,
+) {
   const log = createLog(config.logLevel);
-  const database = await openDatabase(config, log);
+  const database = await openDatabase(config, log, beforeMigrating);
   const live = createLive({ isShared: Boolean(config.databaseUrl) });
   const sharing = config.databaseUrl
     ? await shareEvents(live, config.databaseUrl, log)

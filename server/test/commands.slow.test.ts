@@ -157,3 +157,16 @@ test.for([
     output: expect.stringContaining(message),
   });
 });
+
+test.for(['embedded', 'PostgreSQL'])(
+  'after a failed restore, verify does not pass the empty %s database, and leaves it empty',
+  async database => {
+    const env = await settingsFor(database);
+    await runCommand(['restore', 'package.json'], { env });
+    for (const command of ['verify', 'backup'])
+      expect(await runCommand([command], { env })).toEqual({
+        code: 1,
+        output: expect.stringContaining('This database is empty'),
+      });
+  },
+);

@@ -1,11 +1,22 @@
 import { existsSync } from 'node:fs';
 
+import type pg from 'pg';
+
+import { tableNames } from '../backup/format';
 import { embeddedFolder } from '../db/connect';
 import { DatabaseInUseError } from '../db/embedded';
 import { openServices } from '../services';
 import type { CliConfig } from './settings';
 import { sendTask } from './taskPort';
 import { performTask, type Task } from './tasks';
+
+/** Migrating an empty database would make it look sound, and stand in the way of a restore. */
+async function refuseEmpty(client: pg.PoolClient) {
+  if ((await tableNames(client)).length === 0)
+    throw new Error(
+      'This database is empty. Restore a backup into it, or start the server to begin afresh.',
+    );
+}
 
 /** Works on the database directly, or through the server that holds it. */
 export async function runTask(config: CliConfig, task: Task) {
@@ -17,7 +28,7 @@ export async function runTask(config: CliConfig, task: Task) {
     );
   }
   try {
-    const { services, close } = await openServices(config);
+    const { services, close } = await openServices(config, refuseEmpty);
     return await performTask(services, task).finally(close);
   } catch (error) {
     if (error instanceof DatabaseInUseError)

@@ -51,13 +51,19 @@ export async function openPool({ databaseUrl, dataDir }: Config, log: Logger) {
   return { pool, close: () => pool.end() };
 }
 
+export type BeforeMigrating = (client: pg.PoolClient) => Promise<void>;
+
 export async function openDatabase(
   config: Config,
   log: Logger,
+  beforeMigrating?: BeforeMigrating,
 ): Promise<Database> {
   const { pool, close } = await openPool(config, log);
   try {
-    await inTransaction(pool, client => migrate(client, config.migrationsDir));
+    await inTransaction(pool, async client => {
+      await beforeMigrating?.(client);
+      await migrate(client, config.migrationsDir);
+    });
     return {
       pool,
       db: drizzleOn(pool),
