@@ -13,15 +13,16 @@ export const timeSchema = z.iso
     abort: true,
     error: 'must be a time such as 2027-01-31T09:00:00Z',
   })
-  .refine(time => time.startsWith('2'), {
-    abort: true,
-    error: 'must be in the year 2000 or later',
-  })
   .overwrite(time =>
     /\.\d{3}Z$/.test(time) || Number.isNaN(Date.parse(time))
       ? time
-      : new Date(time).toISOString(),
-  );
+      : // Date misreads a fraction of ten digits or more.
+        new Date(time.replace(/(\.\d{3})\d+/, '$1')).toISOString(),
+  )
+  .refine(time => time.startsWith('2'), {
+    abort: true,
+    error: 'must be in a year from 2000 to 2999',
+  });
 
 export const textSchema = (maxLength: number) =>
   z

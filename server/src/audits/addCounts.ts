@@ -1,23 +1,57 @@
-import type { Audit, CountEntry, NewCount } from '@dispensary/domain';
+import dayjs from 'dayjs';
 
-import { anyOf } from '../db/bulk';
+import {
+  type Audit,
+  type CountEntry,
+  indexById,
+  type NewCount,
+} from '@dispensary/domain';
+
+import { anyOf, columnsOf } from '../db/bulk';
 import { readerOf } from '../db/rows';
 import { countEntries } from '../db/schema';
 import { together } from '../db/together';
+import { invalid } from '../http/errors';
 import type { Work } from '../work';
 import { lockAudit, peekAudit } from './auditRecords';
 import { auditForLateEntries } from './followUp';
 import { resolveCounts } from './resolveCounts';
 import { saveEntries, toEntries } from './saveEntries';
 
-const readIds = readerOf(builder =>
-  builder.select({ id: countEntries.id }).from(countEntries),
+const OLDEST_COUNT_DAYS = 90;
+
+type Gist = Pick<CountEntry, 'id' | 'code' | 'quantity'>;
+
+const readGists = readerOf(builder =>
+  builder
+    .select(columnsOf(countEntries, 'id', 'code', 'quantity'))
+    .from(countEntries),
 );
 
-async function readStoredIds({ tx }: Work, counts: NewCount[]) {
-  const sentIds = counts.map(count => count.id);
-  const stored = await readIds(tx, anyOf(countEntries.id, sentIds));
-  return new Set(stored.map(entry => entry.id));
+/** C1: an entry counts once, whether it is sent again or twice in one batch. */
+function freshEntries(work: Work, entries: CountEntry[], stored: Gist[]) {
+  const known = indexById(stored);
+  const oldest = dayjs(work.now)
+    .subtract(OLDEST_COUNT_DAYS, 'day')
+    .toISOString();
+  return entries.filter((entry, index) => {
+    const first = known.get(entry.id);
+    if (first?.code === entry.code && first.quantity === entry.quantity)
+      return false;
+    if (first)
+      throw invalid(
+        `counts[${index}].id`,
+        'was used for another code or quantity',
+      );
+    // Every sale since would be taken off the count.
+    if (entry.countedAt < oldest)
+      throw invalid(
+        `counts[${index}].countedAt`,
+        `is over ${OLDEST_COUNT_DAYS} days ago. Check the device's clock, and count again`,
+      );
+    known.set(entry.id, entry);
+    return true;
+  });
 }
 
 async function saveLate(work: Work, closed: Audit, late: CountEntry[]) {
@@ -36,16 +70,19 @@ export async function addCounts(
 ) {
   const peeked = await peekAudit(work, auditId);
   // The lock is sent first, so the database makes both reads under it.
-  const [audit, resolved, knownIds] = await together(
+  const [audit, resolved, stored] = await together(
     lockAudit(work, peeked),
     resolveCounts(work, peeked.audit, counts),
-    readStoredIds(work, counts),
+    readGists(
+      work.tx,
+      anyOf(
+        countEntries.id,
+        counts.map(count => count.id),
+      ),
+    ),
   );
   const entries = await toEntries(work, audit, resolved);
-  // C1: an entry counts once, whether it is sent again or twice in one batch.
-  const fresh = entries.filter(
-    ({ id }) => !knownIds.has(id) && knownIds.add(id),
-  );
+  const fresh = freshEntries(work, entries, stored);
   const save = audit.status === 'open' ? saveEntries : saveLate;
   const added = await save(work, audit, fresh);
   return {

@@ -30,6 +30,7 @@ export async function toEntries(
     });
     entry.roomId ??= audit.roomId;
     if (entry.countedAt > work.now) entry.countedAt = work.now;
+    if (entry.asOf && entry.asOf > work.now) entry.asOf = work.now;
     return entry;
   });
 }

@@ -29,6 +29,48 @@ describe('C1: entries', () => {
     expect((await store.manager.get('/audits')).items).toHaveLength(1);
   });
 
+  test('another count under a used id is refused, not taken for a repeat', async ({
+    store,
+    day,
+  }) => {
+    const [pkg, other] = await store.addPackages([{}, {}]);
+    const audit = await day.startAudit();
+    const count = day.entry({ code: pkg.tag, quantity: 4 });
+    await audit.send([count]);
+    for (const change of [{ quantity: 5 }, { code: other.tag }])
+      await expect(audit.send([{ ...count, ...change }])).rejects.toThrow(
+        'counts[0].id was used for another code or quantity',
+      );
+    expect(await audit.send([count])).toMatchObject({ repeated: 1 });
+  });
+
+  test('a wrong clock dates nothing in the future, or before months of sales', async ({
+    store,
+    day,
+  }) => {
+    const pkg = await store.addPackage({ quantity: 4 });
+    const audit = await day.startAudit();
+    const count = day.entry({ code: pkg.tag, quantity: 4 });
+    await expect(
+      audit.send([{ ...count, countedAt: '2001-01-01T00:00:00Z' }]),
+    ).rejects.toThrow('is over 90 days ago');
+
+    const future = '2999-01-01T00:00:00Z';
+    await audit.send([
+      { ...count, countedAt: future },
+      day.entry({
+        kind: 'confirm',
+        code: pkg.tag,
+        packageId: pkg.id,
+        targetIds: [count.id],
+        asOf: future,
+      }),
+    ]);
+    await audit.submit();
+    const { lastCountedAt } = await store.manager.get(`/packages/${pkg.id}`);
+    expect(Date.parse(lastCountedAt)).toBeLessThanOrEqual(Date.now());
+  });
+
   test('a tag scanned twice is one line, with no count filled in', async ({
     store,
     day,
