@@ -9,6 +9,7 @@ import {
   inHand,
   openScanAudit,
   quantityField,
+  scanWithKeyboard,
   sell,
   startAudit,
   typeCode,
@@ -123,6 +124,30 @@ test('a sale heard of behind another screen carries the count forward, offline t
   await button(page, 'One more').click();
   await page.unroute('**/api/**');
   await saved({ [pkg.id]: 7 });
+});
+
+test('a count dates from its typing, whether a later scan or leaving saves it', async ({
+  begin,
+  store,
+}) => {
+  const {
+    page,
+    packages: [apple, berry],
+    saved,
+  } = await begin([{ name: 'Apple Gummies' }, { name: 'Berry Gummies' }], {
+    viewport: DESK,
+  });
+  await scanWithKeyboard(page, [apple.tag]);
+  await quantityField(page).fill('7');
+  // Longer than the device's clock can be out.
+  await pause(500);
+  await sell(store, apple, 1);
+  await pause(500);
+  await scanWithKeyboard(page, [berry.tag]);
+  await expect(inHand(page)).toContainText('Berry');
+  await quantityField(page).fill('4');
+  await tab(page, 'Stock').click();
+  await saved({ [apple.id]: 6, [berry.id]: 4 });
 });
 
 test('an audit opened by its link, before the device has heard of it, shows what is counted', async ({

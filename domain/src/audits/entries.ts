@@ -3,9 +3,10 @@ import { GrowingMap } from './GrowingMap';
 import type { CountEntry, EntryKind } from './records';
 import type { NewCount } from './requests';
 
-/** An entry before it is given its id, time and counter. */
+/** An entry before it is given its id, its counter and, unless it has one, its time. */
 export type EntryDraft = Omit<NewCount, 'id' | 'countedAt'> & {
   kind: EntryKind;
+  countedAt?: string;
 };
 
 export const toCountEntry = (

@@ -20,13 +20,13 @@ export function useRecordEntries(auditId: string) {
 
   return useCallback(
     async (...drafts: (EntryDraft | EntryDraft[])[]) => {
-      const countedAt = serverNow();
+      const now = serverNow();
       const auditRoomId = audits.get(auditId)?.roomId;
       const counts = drafts.flat().map(draft => ({
         ...draft,
         id: newId(),
         roomId: draft.roomId ?? auditRoomId,
-        countedAt,
+        countedAt: draft.countedAt ?? now,
       }));
       for (
         let start = 0;

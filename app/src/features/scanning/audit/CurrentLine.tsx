@@ -76,7 +76,9 @@ export function CurrentLine({ line, tally, blind, prompt, record }: Props) {
         unit={unit}
         value={value}
         tare={isWeighed ? (inHand.tare ?? pkg?.tare ?? null) : undefined}
-        onSave={({ quantity, tare }) => record(inHand.total(quantity, tare))}
+        onSave={({ quantity, tare }, countedAt) =>
+          record({ ...inHand.total(quantity, tare), countedAt })
+        }
         onStep={
           isWeighed || (blind && line.bySku)
             ? undefined

@@ -100,7 +100,10 @@ export function useAuditScanning(count: AuditCount, blind: boolean) {
     if (plan.outcome === 'unknown') return NOT_FOUND;
     if (!draft) return { outcome: 'repeat', message: 'Already scanned' };
     if (plan.outcome === 'enterQuantity')
-      return { outcome: 'match', message: 'Found. Enter its count' };
+      return {
+        outcome: 'match',
+        message: prompts ? 'Found. Enter its count' : 'Found. Not counted yet',
+      };
     return {
       outcome: 'match',
       message: `+1, now ${formatQuantity(tally.line(lineId)?.countedQty ?? 1, 'each')}`,

@@ -4,7 +4,6 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import {
   addQuantity,
   formatQuantity,
-  type TypedCount,
   type UnitOfMeasure,
 } from '@dispensary/domain';
 
@@ -12,7 +11,11 @@ import { Text } from '@/components';
 import { playHaptic } from '@/modules/haptics';
 import { space, useIsDesk } from '@/theme';
 
-import { type DraftField, useQuantityDraft } from '../hooks/useQuantityDraft';
+import {
+  type DraftField,
+  type SaveCount,
+  useQuantityDraft,
+} from '../hooks/useQuantityDraft';
 import { Key, Keypad } from './Keypad';
 import { NumberField } from './NumberField';
 import { useScannerInputs } from './ScannerContext';
@@ -26,7 +29,7 @@ interface Props {
   /** Shows a tare field, null for an empty one. `value` is net of it. */
   tare?: number | null;
   /** Throw an Error to refuse: its message shows under the field. */
-  onSave: (count: TypedCount) => unknown;
+  onSave: SaveCount;
   onDropped?: () => void;
   /** Shows the − and + buttons. */
   onStep?: (by: 1 | -1) => unknown;

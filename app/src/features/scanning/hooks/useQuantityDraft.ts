@@ -7,18 +7,28 @@ import {
 } from '@dispensary/domain';
 
 import { toast } from '@/components';
+import { useServerNow } from '@/data';
+import { useFocused } from '@/hooks/useFocused';
 
 import { useScannerInputs } from '../components/ScannerContext';
 
 export type DraftField = 'quantity' | 'tare';
-type Draft = Record<DraftField, string>;
-const BLANK: Draft = { quantity: '', tare: '' };
+
+interface Draft extends Record<DraftField, string> {
+  /** One for each character of the quantity, as a scanner's keys come and go again. */
+  keyTimes: string[];
+}
+
+const BLANK: Draft = { quantity: '', tare: '', keyTimes: [] };
+
+/** C1: a count dates from its typing, since the store may sell before it is saved. */
+export type SaveCount = (count: TypedCount, typedAt?: string) => unknown;
 
 interface Options {
   itemKey: string;
   unit: UnitOfMeasure;
   saved: Record<DraftField, number | null>;
-  onSave: (count: TypedCount) => unknown;
+  onSave: SaveCount;
   /** The item was left with something typed that could not be saved. */
   onDropped?: () => void;
 }
@@ -35,6 +45,7 @@ export function useQuantityDraft({
   onDropped,
 }: Options) {
   const { unsaved, saveTyped } = useScannerInputs();
+  const serverNow = useServerNow();
   const [draft, setDraft] = useState(BLANK);
   const [problem, setProblem] = useState<string>();
   const typed = useRef(BLANK);
@@ -62,7 +73,7 @@ export function useQuantityDraft({
     try {
       const count = read(next);
       if ('problem' in count) throw new Error(count.problem);
-      await onSave(count);
+      await onSave(count, next.keyTimes.at(-1));
       return true;
     } catch (error) {
       const { message } = error as Error;
@@ -77,9 +88,21 @@ export function useQuantityDraft({
     }
   }
 
+  function edit(field: DraftField, change: (text: string) => string) {
+    const before = typed.current;
+    const next = { ...before, [field]: change(before[field]) };
+    next.keyTimes = [...next.quantity].map((_key, index) =>
+      before.quantity.startsWith(next.quantity.slice(0, index + 1))
+        ? before.keyTimes[index]!
+        : serverNow(),
+    );
+    update(next);
+  }
+
+  const isFocused = useFocused();
   useEffect(
     () => () => void saveTyped({ leaving: true }),
-    [itemKey, saveTyped],
+    [itemKey, isFocused, saveTyped],
   );
 
   return {
@@ -87,8 +110,7 @@ export function useQuantityDraft({
     isDirty: draft.quantity !== '' || draft.tare !== '',
     reading: read(draft),
     problem,
-    edit: (field: DraftField, change: (text: string) => string) =>
-      update({ ...typed.current, [field]: change(typed.current[field]) }),
+    edit,
     discard: () => update(BLANK),
     save: () => saveTyped({ leaving: false }),
   };
