@@ -73,3 +73,25 @@ test('Insights keeps grams and units apart, and each figure opens its rows', asy
   await press(page, 'Blue Dream');
   await expect(page).toHaveURL(new RegExp(id));
 });
+
+test('Losses opens on the total that Insights shows, not on an earlier one', async ({
+  store,
+  openAs,
+}) => {
+  const [first, second] = await store.addPackages([{}, {}]);
+  await approvedAdjustment(store, { item: first });
+  const page = await openAs(store.manager);
+  const lossesRead = () => page.waitForResponse(/\/losses/);
+  await Promise.all([lossesRead(), press(page, 'Insights')]);
+  await Promise.all([
+    lossesRead(),
+    approvedAdjustment(store, { item: second }),
+  ]);
+  await expect(button(page, /^Losses.*4 units/)).toBeVisible();
+
+  await page.route('**/api/**', route => route.abort());
+  await button(page, /^Losses/).click();
+  await expect(page.getByText('Total lost').locator('..')).toContainText(
+    '4 units',
+  );
+});

@@ -45,7 +45,7 @@ async function readLosses({ tx }: Work, head: Letterhead, range: DateRange) {
         head.within(countedAt, range),
       ),
     )
-    .orderBy(desc(countedAt));
+    .orderBy(desc(countedAt), discrepancies.tag);
   return (await readMany(tx, query)).map(row =>
     toLoss(
       { ...row, roomName: head.roomName(row.roomId) || null },

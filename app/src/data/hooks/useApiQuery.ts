@@ -91,9 +91,11 @@ export function useReadAhead<E extends Endpoint>(
   endpoint: E,
   args?: ArgsOf<E>,
 ) {
-  const read = useAfterPaint<Read | null>(useRead(endpoint, args), null);
+  const read =
+    useAfterPaint<Read | null>(useRead(endpoint, args), null) ?? undefined;
   const prefetch = queries.usePrefetch('read');
   useEffect(() => {
-    if (read) prefetch(read);
+    if (read) prefetch(read, { force: true });
   }, [prefetch, read]);
+  useKeptFresh(read);
 }
