@@ -215,3 +215,19 @@ test('Settings changes the profile, password and location, and signs out', async
   await signIn(page, store.admin.user.email, 'a long password');
   await expect(heading(page, 'Choose a location')).toBeVisible();
 });
+
+test('a search returns a scrolled list to its first match', async ({
+  store,
+  openAs,
+}) => {
+  await store.addPackages(
+    Array.from({ length: 60 }, (_, index) => ({ name: `Item ${index + 1}` })),
+  );
+  const page = await openAs(store.admin);
+  await press(page, 'Admin', 'Products');
+  await button(page, /^Item 1\b/).hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(button(page, /^Item 1\b/)).not.toBeInViewport();
+  await page.getByLabel('Search products').fill('item');
+  await expect(button(page, /^Item 1\b/)).toBeInViewport();
+});

@@ -42,6 +42,7 @@ function Choices<Value extends string>({
     <Modal title={label} onClose={onClose} scroll={false}>
       <SearchField label="Search" value={search} onChange={setSearch} />
       <GroupedList
+        topKey={search}
         sections={sections}
         loading={loading}
         keyOf={option => option.value}

@@ -3,8 +3,7 @@ import {
   isValidElement,
   memo,
   type ReactNode,
-  type Ref,
-  useImperativeHandle,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -31,10 +30,6 @@ export interface ListSection<Item> extends GroupHeaderProps {
   data: readonly Item[];
 }
 
-export interface GroupedListHandle {
-  scrollToTop: () => void;
-}
-
 export interface GroupedListProps<Item> {
   /** A section without rows is left out. */
   sections: readonly ListSection<Item>[];
@@ -47,7 +42,8 @@ export interface GroupedListProps<Item> {
   /** How many rows fill a phone's screen, if fewer than plain ones would. */
   screenful?: number;
   onEndReached?: () => void;
-  ref?: Ref<GroupedListHandle>;
+  /** When this changes, as a search does, the list returns to its top. */
+  topKey?: string;
 }
 
 type Entry<Item> = { section: ListSection<Item> } & (
@@ -104,7 +100,7 @@ function List<Item>({
   loading,
   screenful = 10,
   onEndReached,
-  ref,
+  topKey,
 }: GroupedListProps<Item>) {
   const [limit, setLimit] = useState(FIRST_ENTRIES);
   const entries = useMemo(() => flatten(sections, limit), [sections, limit]);
@@ -117,10 +113,12 @@ function List<Item>({
     [isPainted, entries, leading.length],
   );
   const list = useRef<FlashListRef<Entry<Item>>>(null);
-  useImperativeHandle(ref, () => ({
-    scrollToTop: () =>
-      list.current?.scrollToOffset({ offset: 0, animated: false }),
-  }));
+  const shownKey = useRef(topKey);
+  useEffect(() => {
+    if (shownKey.current === topKey) return;
+    shownKey.current = topKey;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [topKey]);
 
   const keyOfEntry = (entry: Entry<Item>) =>
     `${entry.section.key}/${entry.type === 'row' ? keyOf(entry.item) : entry.type}`;

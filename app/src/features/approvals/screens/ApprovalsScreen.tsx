@@ -157,6 +157,7 @@ export function ApprovalsScreen(params: NonNullable<RouteParams['Approvals']>) {
                   ? [selectAll(group.data, 'these')]
                   : [],
             }))}
+            topKey={search.value}
             screenful={3}
             keyOf={row => row.id}
             renderRow={row => (

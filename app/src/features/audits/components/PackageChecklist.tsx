@@ -53,6 +53,7 @@ export function PackageChecklist({
         onChange={setSearch}
       />
       <GroupedList
+        topKey={search}
         sections={[{ key: 'packages', data: searchPackages(sorted, search) }]}
         keyOf={pkg => pkg.id}
         empty={{

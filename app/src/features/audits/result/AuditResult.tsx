@@ -151,6 +151,7 @@ export function AuditResult({ audit }: { audit: Audit }) {
       {!lines && <KnownDifferences discrepancies={discrepancies} />}
       <QueryState query={query}>
         <FoldedList
+          topKey={search.text}
           header={!search.text && !selection.ids && summary}
           sections={SECTIONS.map(section => ({
             ...section,

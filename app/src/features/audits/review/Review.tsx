@@ -174,6 +174,7 @@ export function Review({ count }: { count: AuditCount }) {
           !search.text && <ReviewSummary tally={tally} groups={allGroups} />
         }
         sections={sections}
+        topKey={search.text}
         screenful={4}
         empty={
           search.empty ?? {

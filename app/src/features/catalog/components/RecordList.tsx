@@ -26,7 +26,7 @@ interface RecordListProps<Item> {
   add: Action;
   emptyMessage: string;
   onSearch?: (search: string) => void;
-  footer?: ReactNode;
+  notice?: ReactNode;
 }
 
 /** An admin list: searchable, by name, with deactivated records last. */
@@ -41,7 +41,7 @@ export function RecordList<Item extends { id: string; active?: boolean }>({
   add,
   emptyMessage,
   onSearch,
-  footer,
+  notice,
 }: RecordListProps<Item>) {
   const [search, setSearch] = useState('');
   const sorted = useMemo(
@@ -95,7 +95,8 @@ export function RecordList<Item extends { id: string; active?: boolean }>({
               {...toRow(item)}
             />
           )}
-          footer={footer}
+          topKey={search}
+          header={notice}
           empty={
             search
               ? {

@@ -31,9 +31,9 @@ export function ProductsScreen() {
       onSearch={onSearch}
       add={{ label: 'Add product', onPress: () => navigate('ProductForm') }}
       emptyMessage="Importing a stock file adds its products too."
-      footer={
+      notice={
         query.data?.nextCursor && (
-          <Banner message="There are more products. Search to find them." />
+          <Banner message="There are too many products to list them all. Search to find any that is missing." />
         )
       }
     />

@@ -1,15 +1,9 @@
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Tally } from '@dispensary/domain';
 
-import {
-  GroupedList,
-  type GroupedListHandle,
-  IconButton,
-  Padded,
-  Segmented,
-} from '@/components';
+import { GroupedList, IconButton, Padded, Segmented } from '@/components';
 import { useUser } from '@/data';
 import { space } from '@/theme';
 
@@ -71,9 +65,6 @@ export function LineList({
     [tally, filter, query, blind, limit],
   );
 
-  const list = useRef<GroupedListHandle>(null);
-  useEffect(() => list.current?.scrollToTop(), [filter, query, lastEntryId]);
-
   function showAll() {
     setFilter('all');
     setQuery(undefined);
@@ -118,7 +109,7 @@ export function LineList({
         )}
       </View>
       <GroupedList
-        ref={list}
+        topKey={`${filter} ${query} ${lastEntryId}`}
         sections={[{ key: 'lines', data: lines }]}
         onEndReached={() =>
           lines.length === limit && setScrolled({ since: lastEntryId })

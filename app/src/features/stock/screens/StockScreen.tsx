@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import {
   countOf,
@@ -7,13 +7,7 @@ import {
   searchPackages,
 } from '@dispensary/domain';
 
-import {
-  EmptyState,
-  FilterChips,
-  GroupedList,
-  type GroupedListHandle,
-  Screen,
-} from '@/components';
+import { EmptyState, FilterChips, GroupedList, Screen } from '@/components';
 import { useCopyState, useRecord, useUser } from '@/data';
 import { QueryState } from '@/features/sync';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
@@ -61,9 +55,6 @@ export function StockScreen() {
       { key: 'gone', caption: 'Depleted or in transit', data: gone },
     ];
   }, [stock, query, roomId]);
-
-  const list = useRef<GroupedListHandle>(null);
-  useEffect(() => list.current?.scrollToTop(), [query, roomId]);
 
   const [selectedId, setSelectedId] = useState('');
   const selected = useRecord('packages', selectedId);
@@ -133,7 +124,7 @@ export function StockScreen() {
       <QueryState query={copy}>
         {() => (
           <GroupedList
-            ref={list}
+            topKey={`${roomId} ${query}`}
             sections={sections}
             keyOf={pkg => pkg.id}
             renderRow={pkg => (

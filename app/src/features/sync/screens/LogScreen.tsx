@@ -73,6 +73,7 @@ export function LogScreen() {
       search={{ value: search, onChange: setSearch, label: 'Search the log' }}
     >
       <GroupedList
+        topKey={search}
         header={
           <FilterChips
             label="Level"
