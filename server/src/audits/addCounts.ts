@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { eq, sql } from 'drizzle-orm';
 
 import {
   type Audit,
@@ -8,6 +9,7 @@ import {
 } from '@dispensary/domain';
 
 import { anyOf, columnsOf } from '../db/bulk';
+import { prepared } from '../db/prepared';
 import { readerOf } from '../db/rows';
 import { countEntries } from '../db/schema';
 import { together } from '../db/together';
@@ -22,11 +24,24 @@ const OLDEST_COUNT_DAYS = 90;
 
 type Gist = Pick<CountEntry, 'id' | 'code' | 'quantity'>;
 
-const readGists = readerOf(builder =>
-  builder
-    .select(columnsOf(countEntries, 'id', 'code', 'quantity'))
-    .from(countEntries),
+const gist = columnsOf(countEntries, 'id', 'code', 'quantity');
+
+const readGists = readerOf(builder => builder.select(gist).from(countEntries));
+
+const gistById = prepared(db =>
+  db
+    .select(gist)
+    .from(countEntries)
+    .where(eq(countEntries.id, sql.placeholder('id')))
+    .prepare('gist_by_id'),
 );
+
+function readStored({ tx }: Work, counts: NewCount[]): Promise<Gist[]> {
+  const ids = counts.map(count => count.id);
+  return ids.length === 1
+    ? gistById(tx).execute({ id: ids[0] })
+    : readGists(tx, anyOf(countEntries.id, ids));
+}
 
 /** C1: an entry counts once, whether it is sent again or twice in one batch. */
 function freshEntries(work: Work, entries: CountEntry[], stored: Gist[]) {
@@ -73,13 +88,7 @@ export async function addCounts(
   const [audit, resolved, stored] = await together(
     lockAudit(work, peeked),
     resolveCounts(work, peeked.audit, counts),
-    readGists(
-      work.tx,
-      anyOf(
-        countEntries.id,
-        counts.map(count => count.id),
-      ),
-    ),
+    readStored(work, counts),
   );
   const entries = await toEntries(work, audit, resolved);
   const fresh = freshEntries(work, entries, stored);

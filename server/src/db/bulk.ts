@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
@@ -86,10 +88,10 @@ export async function insertMany<Table extends PgTable>(
     names.push('"org_id"');
     sources.push('(select current_org_id())');
   }
-  const result = await tx.$client.query<{ id: string }>(
-    `insert into ${getTableName(table)} (${names}) select ${sources} ${returningIds ? 'returning id' : ''}`,
-    values,
-  );
+  const text = `insert into ${getTableName(table)} (${names}) select ${sources} ${returningIds ? 'returning id' : ''}`;
+  // Planning takes longer than inserting one row, so a connection keeps the plan.
+  const name = rows.length === 1 ? hash('sha1', text) : undefined;
+  const result = await tx.$client.query<{ id: string }>({ name, text, values });
   return result.rows.map(({ id }) => id);
 }
 

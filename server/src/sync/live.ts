@@ -13,6 +13,9 @@ import { type Announcement, inVersionOrder } from './inVersionOrder';
 /** Past this many records, devices fetch a change in one request. */
 const MAX_EVENTS = 200;
 
+/** A message to the other processes costs a round trip to the database, so transactions share one. */
+const GATHER_MS = 20;
+
 export const channels = {
   location: (id: string) => `location:${id}`,
   organization: (id: string) => `organization:${id}`,
@@ -46,7 +49,7 @@ export function createLive({ isShared }: { isShared: boolean }) {
   const io = new Server<
     ClientEvents,
     DefaultEventsMap,
-    { announce: (announcement: Announcement) => void },
+    { announce: (announcements: Announcement[]) => void },
     { actor: Actor }
   >({
     serveClient: false,
@@ -59,7 +62,12 @@ export function createLive({ isShared }: { isShared: boolean }) {
       channel.emit(name, record, advance.version);
     channel.emit('location.advanced', advance);
   });
-  io.on('announce', tellOwnDevices);
+  io.on('announce', announcements => announcements.forEach(tellOwnDevices));
+
+  const gathered: Announcement[] = [];
+  function tellOtherProcesses() {
+    if (gathered.length > 0) io.serverSideEmit('announce', gathered.splice(0));
+  }
 
   function disconnect(channel: string) {
     // Our own devices would otherwise hear events until the other processes are told.
@@ -69,11 +77,12 @@ export function createLive({ isShared }: { isShared: boolean }) {
 
   return {
     io,
+    tellOtherProcesses,
     announce(locationId: string, version: number, changes: Partial<Changes>[]) {
       const announcement = announcementOf(locationId, version, changes);
       tellOwnDevices(announcement);
-      // Broadcasting would cost a round trip to the database for each event.
-      if (isShared) io.serverSideEmit('announce', announcement);
+      if (isShared && gathered.push(announcement) === 1)
+        setTimeout(tellOtherProcesses, GATHER_MS);
     },
     organizationChanged(orgId: string) {
       io.to(channels.organization(orgId)).emit('account.updated');

@@ -9,7 +9,7 @@ import type { Live } from './live';
 
 /** Carries live events between the processes on one PostgreSQL. */
 export async function shareEvents(
-  { io }: Live,
+  { io, tellOtherProcesses }: Live,
   databaseUrl: string,
   log: Logger,
 ) {
@@ -58,6 +58,7 @@ export async function shareEvents(
         awaited = latestQuery;
         await awaited?.catch(() => {});
         await setImmediate();
+        tellOtherProcesses();
       } while (awaited !== latestQuery);
       await sender.end();
     },
